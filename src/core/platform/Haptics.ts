@@ -1,0 +1,7 @@
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+  /** Vibrates once for up to a second, also in the background. */
+  vibrate(): void;
+}

@@ -1,0 +1,2 @@
+// React Native provides this global but does not declare it.
+declare const performance: { now(): number };
