@@ -1,0 +1,28 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+import { type ConfigPlugin, IOSConfig, withXcodeProject } from 'expo/config-plugins';
+
+const SOUND_FILE_NAMES = ['alarm.wav', 'chime.wav'];
+
+/** Adds the sounds to the main bundle, where notifications and the audio module look them up by name. */
+const withIosSounds: ConfigPlugin = (config) =>
+  withXcodeProject(config, (modConfig) => {
+    const { projectRoot, platformProjectRoot } = modConfig.modRequest;
+    const groupName = IOSConfig.XcodeUtils.getProjectName(projectRoot);
+    for (const fileName of SOUND_FILE_NAMES) {
+      const filepath = path.join(groupName, fileName);
+      copyFileSync(
+        path.join(projectRoot, 'assets/sounds', fileName),
+        path.join(platformProjectRoot, filepath),
+      );
+      IOSConfig.XcodeUtils.addResourceFileToGroup({
+        filepath,
+        groupName,
+        isBuildFile: true,
+        project: modConfig.modResults,
+      });
+    }
+    return modConfig;
+  });
+
+export default withIosSounds;
