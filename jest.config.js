@@ -23,6 +23,7 @@ function createPhoneProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns,
   };
