@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../theme/layoutStyles';
 import { sizes, spacing } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,40 +22,42 @@ interface HeaderProps {
 export function Header({ title, titleIcon, onBack, leading, trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const [trailingWidth, setTrailingWidth] = useState<number>(sizes.control);
+  const { isLargeText } = useLayout();
+  const heading = (
+    <View style={styles.title}>
+      {titleIcon && <Icon icon={titleIcon} color="textSecondary" />}
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          align="center"
+          numberOfLines={2}
+          style={layoutStyles.shrink}
+        >
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
   return (
     <View style={styles.header}>
-      <View style={[styles.leading, { flexBasis: trailingWidth }]}>
-        {leading ?? (onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />)}
+      <View style={styles.bar}>
+        <View style={[styles.leading, { flexBasis: trailingWidth }]}>
+          {leading ?? (onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />)}
+        </View>
+        {!isLargeText && heading}
+        <View style={styles.trailing} onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}>
+          {trailing}
+        </View>
       </View>
-      <View style={styles.title}>
-        {titleIcon && <Icon icon={titleIcon} color="textSecondary" />}
-        {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="bodyStrong"
-            align="center"
-            numberOfLines={2}
-            style={layoutStyles.shrink}
-          >
-            {title}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.trailing} onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}>
-        {trailing}
-      </View>
+      {isLargeText && heading}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
-  },
+  header: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   // Matches the trailing width to center the title, and shrinks first when the title is long.
   leading: { flexShrink: 1000, minWidth: sizes.control, minHeight: sizes.control, justifyContent: 'center' },
   title: {

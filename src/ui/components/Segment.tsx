@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface SegmentProps extends Omit<TouchableProps, 'children' | 'style'> {
+interface SegmentProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: LucideIcon;
   color: ColorName;
@@ -24,6 +24,7 @@ export function Segment({
   color,
   isSelected,
   isPending,
+  style,
   ...touchableProps
 }: SegmentProps): ReactElement {
   const isTab = touchableProps.role === 'tab';
@@ -32,7 +33,7 @@ export function Segment({
       aria-selected={isTab ? isSelected : undefined}
       aria-checked={isTab ? undefined : isSelected}
       aria-busy={isPending}
-      style={styles.target}
+      style={[styles.target, style]}
       {...touchableProps}
     >
       <View style={[styles.indicator, isSelected && styles.selected]}>

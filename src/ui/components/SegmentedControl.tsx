@@ -5,6 +5,8 @@ import { colors, type ColorName } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { Segment } from './Segment';
 
+const MAX_WIDE_SEGMENT_COUNT = 3;
+
 const VARIANT_COLORS = {
   surface: { track: 'surface', text: 'textSecondary', selectedText: 'textPrimary' },
   inset: { track: 'background', text: 'textSecondary', selectedText: 'textPrimary' },
@@ -37,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { track, text, selectedText } = VARIANT_COLORS[variant];
+  const hasWideSegments = variant !== 'scrim' && options.length <= MAX_WIDE_SEGMENT_COUNT;
   return (
     <View role={role} aria-label={label} style={[styles.track, { backgroundColor: colors[track] }, style]}>
       {options.map((option) => (
@@ -51,6 +54,7 @@ export function SegmentedControl<Value extends string | number>({
           isPending={option.value === pendingValue}
           disabled={disabled}
           onPress={() => onChange(option.value)}
+          style={hasWideSegments && styles.wideSegment}
         />
       ))}
     </View>
@@ -59,4 +63,6 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xxs, borderRadius: radii.card },
+  // Short labels get equal widths, and a long label still gets the width that it needs.
+  wideSegment: { minWidth: 76 },
 });

@@ -29,6 +29,7 @@ export function ModalLayer({ placement, onDismiss, children }: ModalLayerProps):
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.backdrop}>
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           testID="backdrop"
           onPress={onDismiss}
