@@ -3,7 +3,8 @@ const SILENCE_LEVEL_DB = -80;
 const WINDOW_LEVEL_COUNT = 120; // 30 s
 const MAX_DROPOUT_LEVEL_COUNT = 8; // 2 s
 const LOW_QUANTILE = 0.1;
-const HIGH_QUANTILE = 0.9;
+/** Leaves fewer levels above the background (8%) than Normal needs to fire (10%), so crackling does not fire. */
+const HIGH_QUANTILE = 0.92;
 const MAX_STEADY_RANGE_DB = 4;
 const PAUSE_MARGIN_DB = 2.5;
 
