@@ -19,6 +19,7 @@ const withIosSounds: ConfigPlugin = (config) =>
         filepath,
         groupName,
         isBuildFile: true,
+        // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- The xcode package has no types.
         project: modConfig.modResults,
       });
     }
