@@ -1,0 +1,22 @@
+import * as ExpoHaptics from 'expo-haptics';
+import { Vibration } from 'react-native';
+import type { HapticFeedback, Haptics } from '../core/platform/Haptics';
+import type { Logger } from '../core/platform/Logger';
+import { logRejection } from '../core/runtime/logRejection';
+
+// iOS ignores the duration.
+const VIBRATION_DURATION_MS = 800;
+
+const FEEDBACK_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
+  selection: () => ExpoHaptics.selectionAsync(),
+  impact: () => ExpoHaptics.impactAsync(ExpoHaptics.ImpactFeedbackStyle.Medium),
+  success: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Success),
+  error: () => ExpoHaptics.notificationAsync(ExpoHaptics.NotificationFeedbackType.Error),
+};
+
+export function createHaptics(logger: Logger): Haptics {
+  return {
+    playFeedback: (feedback) => logRejection(logger, 'playFeedback', FEEDBACK_PLAYERS[feedback]()),
+    vibrate: () => Vibration.vibrate(VIBRATION_DURATION_MS),
+  };
+}

@@ -1,0 +1,2 @@
+/** The Android drawable that a config plugin adds. */
+export const NOTIFICATION_ICON = 'notification_icon';
