@@ -15,7 +15,7 @@ export const QUIET_ROOM_LEVEL_DB = -60;
 /** `silent` delivers samples that are all zero. `taken` delivers none, so no packets are sent. */
 type MicrophoneCondition = 'working' | 'silent' | 'taken';
 
-interface FakeMicrophoneSource extends CaptureSource {
+export interface FakeMicrophoneSource extends CaptureSource {
   readonly processing: AudioProcessing;
 }
 
@@ -29,7 +29,7 @@ export class FakeCapture implements MediaCapture {
   private microphoneCondition: MicrophoneCondition = 'working';
 
   constructor(
-    private readonly system: FakeSystem,
+    protected readonly system: FakeSystem,
     readonly cameras = createTripleCamera(),
   ) {
     system.process.onExit(() => {
@@ -63,7 +63,7 @@ export class FakeCapture implements MediaCapture {
     return source;
   }
 
-  async openMicrophone(processing: AudioProcessing): Promise<CaptureSource> {
+  async openMicrophone(processing: AudioProcessing): Promise<FakeMicrophoneSource> {
     const source: FakeMicrophoneSource = {
       processing,
       track: { kind: 'audio', enabled: true },

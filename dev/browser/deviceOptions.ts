@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+const SEARCH_PARAMETER = 'device';
+
+const permissionNameSchema = z.enum(['camera', 'microphone', 'localNetwork', 'notifications']);
+const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied']);
+const cameraFormatSchema = z.object({ width: z.int(), height: z.int(), maxFrameRate: z.int() });
+
+const deviceOptionsSchema = z.object({
+  /** Selects the device's address and storage. */
+  deviceNumber: z.int().min(1).max(200),
+  /** Devices reach each other when they have the same `networkName`. */
+  networkName: z.string().default('home'),
+  /** `core` runs the app's services without UI. `platform` runs nothing on the stand-ins. */
+  mode: z.enum(['app', 'core', 'platform']).default('app'),
+  operatingSystem: z.enum(['ios', 'android']).optional(),
+  languageTags: z.array(z.string()).optional(),
+  /** An omitted permission is granted. Like `isPremium`, this applies to the first launch. */
+  permissions: z.partialRecord(permissionNameSchema, permissionStatusSchema).optional(),
+  isPremium: z.boolean().optional(),
+  /** Small formats let many devices run at once. */
+  cameraFormats: z.array(cameraFormatSchema).optional(),
+  hasSingleLens: z.boolean().default(false),
+  /** Adds noise to each frame, which makes bitrates realistic. */
+  hasSensorNoise: z.boolean().default(false),
+  /** Draws the capture time into each frame, for `getFrameAgeMs`. */
+  hasCaptureTimestamp: z.boolean().default(false),
+});
+
+export type DeviceOptions = z.output<typeof deviceOptionsSchema>;
+export type DeviceOptionsInput = z.input<typeof deviceOptionsSchema>;
+
+export function formatDeviceUrl(options: DeviceOptionsInput): string {
+  return `/?${SEARCH_PARAMETER}=${encodeURIComponent(JSON.stringify(options))}`;
+}
+
+/** Returns null when `search` names no device. */
+export function parseDeviceOptions(search: string): DeviceOptions | null {
+  const json = new URLSearchParams(search).get(SEARCH_PARAMETER);
+  return json === null ? null : deviceOptionsSchema.parse(JSON.parse(json));
+}
