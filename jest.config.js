@@ -8,6 +8,9 @@ const UNTRANSPILED_PACKAGES = [
   '@op-engineering',
   'lucide-react-native',
   'nanoevents',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
   'standard-navigation',
 ];
 

@@ -1,0 +1,76 @@
+import { proxy } from 'valtio/vanilla';
+import type { DeviceServices } from '../../device/DeviceServices';
+import type { Listener, Socket } from '../../platform/Transport';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { SerialQueue } from '../../runtime/SerialQueue';
+import { Timer } from '../../runtime/Timer';
+
+const RETRY_DELAY_MS = 500;
+/** A closed listener frees its port asynchronously, so the first failure does not mean that the port is taken. */
+const MAX_SAVED_PORT_ATTEMPTS = 3;
+const ANY_PORT = 0;
+
+type Dependencies = Pick<DeviceServices, 'platform' | 'storage' | 'lifecycle'>;
+
+/** Keeps a TCP listener open, on the previous port when it can, so that a parent's saved address stays valid. */
+export class ListenerService {
+  readonly state = proxy<{ port: number | null }>({ port: null });
+  private readonly queue = new SerialQueue();
+  private readonly retryTimer = new Timer();
+  private readonly unsubscribe: Unsubscribe;
+  private listener: Listener | null = null;
+  private failureCount = 0;
+  private isDisposed = false;
+
+  constructor(
+    private readonly dependencies: Dependencies,
+    private readonly onConnection: (socket: Socket) => void,
+  ) {
+    // iOS reclaims the listener of a suspended app with no event.
+    this.unsubscribe = dependencies.lifecycle.onForeground(() => this.requestRestart());
+    this.requestRestart();
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    this.unsubscribe();
+    this.requestRestart();
+  }
+
+  private requestRestart(): void {
+    void this.queue.enqueue(() => this.restartListener());
+  }
+
+  private async restartListener(): Promise<void> {
+    const { platform, storage } = this.dependencies;
+    this.retryTimer.cancel();
+    this.listener?.close();
+    this.listener = null;
+    this.state.port = null;
+    if (this.isDisposed) return;
+
+    const savedPort = storage.preferences.get('listenerPort');
+    try {
+      this.listener = await platform.transport.listen(
+        this.failureCount < MAX_SAVED_PORT_ATTEMPTS ? savedPort : ANY_PORT,
+        {
+          onConnection: (socket) => (this.isDisposed ? socket.close() : this.onConnection(socket)),
+          onFailure: (error) => this.handleFailure(error),
+        },
+      );
+    } catch (error) {
+      this.handleFailure(error);
+      return;
+    }
+    this.failureCount = 0;
+    this.state.port = this.listener.port;
+    if (this.listener.port !== savedPort) storage.preferences.set('listenerPort', this.listener.port);
+  }
+
+  private handleFailure(error: unknown): void {
+    if (this.failureCount === MAX_SAVED_PORT_ATTEMPTS)
+      this.dependencies.platform.logger.logError('listen', error);
+    this.failureCount += 1;
+    this.retryTimer.start(RETRY_DELAY_MS, () => this.requestRestart());
+  }
+}

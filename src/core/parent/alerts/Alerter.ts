@@ -1,0 +1,21 @@
+import type { DeviceServices } from '../../device/DeviceServices';
+import type { Alert } from '../../models/events';
+import { logRejection } from '../../runtime/logRejection';
+
+/** The ways, short of the alarm, in which the app gets a parent's attention. */
+export class Alerter {
+  constructor(private readonly dependencies: Pick<DeviceServices, 'platform' | 'events'>) {}
+
+  emitAlert(alert: Alert): void {
+    this.dependencies.events.emit('alert', alert);
+  }
+
+  playChime(): void {
+    const { audioSession, logger } = this.dependencies.platform;
+    logRejection(logger, 'playChime', audioSession.playChime());
+  }
+
+  vibrate(): void {
+    this.dependencies.platform.haptics.vibrate();
+  }
+}

@@ -1,0 +1,49 @@
+import { proxy } from 'valtio/vanilla';
+import type { LinkMonitor } from '../monitor/LinkMonitor';
+import { UPDATE_INTERVAL_MS } from '../monitor/updateInterval';
+
+/** The last update before the outage reaches 10 s raises the alarm. */
+const ALARM_OUTAGE_MS = 10_000 - UPDATE_INTERVAL_MS;
+const UNATTENDED_ALARM_DELAY_MS = 30_000;
+export const SILENCE_DURATION_MS = 2 * 60_000;
+
+export interface AlarmState {
+  status: 'off' | 'ringing' | 'silenced';
+  /** The wall-clock time at which a silenced alarm rings again. */
+  silencedUntil: number;
+}
+
+/** Decides when one camera's alarm rings. Only stable audio, or the user, ends it. */
+export class CameraAlarm {
+  readonly state = proxy<AlarmState>({ status: 'off', silencedUntil: 0 });
+  private silencedUntilMs = 0;
+  private unattendedSinceMs = Infinity;
+
+  /** The app is unattended while it is locked, in night mode or in the background. */
+  setUnattended(isUnattended: boolean): void {
+    this.unattendedSinceMs = isUnattended ? Math.min(this.unattendedSinceMs, performance.now()) : Infinity;
+  }
+
+  silence(): void {
+    if (this.state.status === 'off') return;
+    this.silencedUntilMs = performance.now() + SILENCE_DURATION_MS;
+    this.state.silencedUntil = Date.now() + SILENCE_DURATION_MS;
+    this.state.status = 'silenced';
+  }
+
+  update(nowMs: number, link: LinkMonitor): void {
+    const isSilenced = this.state.status === 'silenced' && nowMs < this.silencedUntilMs;
+    if (link.continuity.isStable) this.state.status = 'off';
+    else if (!isSilenced && this.isDue(nowMs, link)) this.state.status = 'ringing';
+  }
+
+  private isDue(nowMs: number, { state, continuity }: LinkMonitor): boolean {
+    if (continuity.gapMs === 0) return false;
+    if (!state.hasBeenLive) {
+      return Math.min(continuity.outageMs, nowMs - this.unattendedSinceMs) >= UNATTENDED_ALARM_DELAY_MS;
+    }
+    return (
+      state.status === 'stopped' || state.status === 'unpaired' || continuity.outageMs >= ALARM_OUTAGE_MS
+    );
+  }
+}

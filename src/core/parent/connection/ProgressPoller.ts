@@ -1,0 +1,78 @@
+import type { InboundCounters } from '../../media/stats';
+import type { MediaKind } from '../../platform/WebRtc';
+import { Timer } from '../../runtime/Timer';
+
+const POLL_INTERVAL_MS = 500;
+const STARTUP_POLL_INTERVAL_MS = 100;
+const MAX_STARTUP_POLL_COUNT = 20;
+
+/** The monotonic times up to which media is proven to have flowed; -Infinity before it has. */
+export interface MediaProgress {
+  audioReceivedAtMs: number;
+  audioPlayedAtMs: number;
+  videoDecodedAtMs: number;
+}
+
+/** Polls a connection's receivers to prove that audio arrives and plays, and that video decodes. */
+export class ProgressPoller {
+  readonly progress: MediaProgress = {
+    audioReceivedAtMs: -Infinity,
+    audioPlayedAtMs: -Infinity,
+    videoDecodedAtMs: -Infinity,
+  };
+  isVideoPolled = false;
+  private readonly previousCounters: InboundCounters = {
+    packetsReceived: 0,
+    jitterBufferEmittedCount: 0,
+    framesDecoded: 0,
+  };
+  private readonly timer = new Timer();
+  private previousPollAtMs = 0;
+  private pollCount = 0;
+  private isRunning = false;
+
+  constructor(private readonly readCounters: (kind: MediaKind) => Promise<InboundCounters | null>) {}
+
+  start(): void {
+    if (this.isRunning) return;
+    this.isRunning = true;
+    this.previousPollAtMs = performance.now();
+    this.scheduleNextPoll();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    this.timer.cancel();
+  }
+
+  private scheduleNextPoll(): void {
+    const isStarting =
+      this.previousCounters.jitterBufferEmittedCount === 0 && this.pollCount < MAX_STARTUP_POLL_COUNT;
+    const nextPollAtMs = this.previousPollAtMs + (isStarting ? STARTUP_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
+    this.timer.start(Math.max(0, nextPollAtMs - performance.now()), () => void this.pollCounters());
+  }
+
+  private async pollCounters(): Promise<void> {
+    const pollAtMs = performance.now();
+    const [audio, video] = await Promise.all([
+      this.readCounters('audio'),
+      this.isVideoPolled ? this.readCounters('video') : null,
+    ]);
+    // A counter may have stopped right after the previous poll, so only that time is proven.
+    const { progress, previousPollAtMs } = this;
+    if (this.updateCounter('packetsReceived', audio)) progress.audioReceivedAtMs = previousPollAtMs;
+    if (this.updateCounter('jitterBufferEmittedCount', audio)) progress.audioPlayedAtMs = previousPollAtMs;
+    if (this.updateCounter('framesDecoded', video)) progress.videoDecodedAtMs = previousPollAtMs;
+    this.previousPollAtMs = pollAtMs;
+    this.pollCount += 1;
+    if (this.isRunning) this.scheduleNextPoll();
+  }
+
+  /** Returns whether the counter has risen. */
+  private updateCounter(name: keyof InboundCounters, counters: InboundCounters | null): boolean {
+    if (!counters) return false;
+    const hasRisen = counters[name] > this.previousCounters[name];
+    this.previousCounters[name] = counters[name];
+    return hasRisen;
+  }
+}

@@ -1,0 +1,93 @@
+import pLimit from 'p-limit';
+import { proxy } from 'valtio/vanilla';
+import type { DeviceServices } from '../../device/DeviceServices';
+import type { SocketAddress } from '../../platform/Transport';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { DisposableGroup } from '../../runtime/DisposableGroup';
+import { getSavedAddress, type CameraRegistry } from '../cameras/CameraRegistry';
+import type { DiscoveryService } from './DiscoveryService';
+import { locateDevice, type Presence } from './locateDevice';
+
+const MAX_CONCURRENT_PROBES = 8;
+
+/** Pairing must notice an offer that has just opened. */
+const PROBE_INTERVALS_MS = { cameraList: 5_000, pairing: 1_000 };
+
+interface Dependencies extends Pick<DeviceServices, 'platform' | 'lifecycle'> {
+  cameras: CameraRegistry;
+  discovery: DiscoveryService;
+}
+
+/** Probes the paired and the discovered Baby Devices while a screen shows the result. */
+export class PresenceService {
+  /** A device that has not been probed yet has no entry. */
+  readonly state = proxy<{ presenceByDeviceId: Partial<Record<string, Presence>> }>({
+    presenceByDeviceId: {},
+  });
+  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_PROBES);
+  private readonly pendingProbes = new Map<string, Promise<void>>();
+  private lastPairingProbeAtMs = -Infinity;
+  private isDisposed = false;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** True while `state` follows the devices closely enough to choose one for a PIN. */
+  get isProbingForPairing(): boolean {
+    return performance.now() - this.lastPairingProbeAtMs < 2 * PROBE_INTERVALS_MS.pairing;
+  }
+
+  startProbing(purpose: keyof typeof PROBE_INTERVALS_MS): Unsubscribe {
+    const { lifecycle, discovery } = this.dependencies;
+    const disposables = new DisposableGroup();
+    const probeInForeground = (): void => {
+      if (!lifecycle.state.isForeground) return;
+      if (purpose === 'pairing') this.lastPairingProbeAtMs = performance.now();
+      void this.probeDevices(this.listDeviceIds());
+    };
+    disposables.addInterval(probeInForeground, PROBE_INTERVALS_MS[purpose]);
+    disposables.add(
+      lifecycle.onForeground(probeInForeground),
+      discovery.events.on('announced', (deviceId) => void this.probeDevices([deviceId])),
+    );
+    probeInForeground();
+    return () => disposables.dispose();
+  }
+
+  async probeDevices(deviceIds: readonly string[]): Promise<void> {
+    await Promise.all(
+      deviceIds.map((deviceId) => this.pendingProbes.get(deviceId) ?? this.enqueueProbe(deviceId)),
+    );
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+  }
+
+  private listDeviceIds(): string[] {
+    const { cameras, discovery } = this.dependencies;
+    return [
+      ...cameras.state.devices.map((camera) => camera.remoteDeviceId),
+      ...discovery.state.devices.map((device) => device.deviceId),
+    ];
+  }
+
+  private enqueueProbe(deviceId: string): Promise<void> {
+    const probe = this.limitConcurrency(() => this.probeDevice(deviceId)).finally(() =>
+      this.pendingProbes.delete(deviceId),
+    );
+    this.pendingProbes.set(deviceId, probe);
+    return probe;
+  }
+
+  private async probeDevice(deviceId: string): Promise<void> {
+    const { platform, cameras, discovery } = this.dependencies;
+    const camera = cameras.state.devices.find(({ remoteDeviceId }) => remoteDeviceId === deviceId);
+    const addresses = discovery.listAddresses(deviceId, camera ? getSavedAddress(camera) : null);
+    const { presence, address } = await locateDevice(platform, deviceId, this.isDisposed ? [] : addresses);
+    if (this.isDisposed) return;
+    if (camera && address) cameras.markAsSeen(camera);
+    const knownDeviceIds = this.listDeviceIds();
+    const entries = Object.entries({ ...this.state.presenceByDeviceId, [deviceId]: presence });
+    this.state.presenceByDeviceId = Object.fromEntries(entries.filter(([id]) => knownDeviceIds.includes(id)));
+  }
+}

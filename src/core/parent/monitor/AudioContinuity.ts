@@ -1,0 +1,87 @@
+import type { MediaProgress } from '../connection/ProgressPoller';
+
+/** Proof of playback is up to 1 s old on a healthy link. This leaves one update within the 2 s limit. */
+export const STALE_MEDIA_MS = 1_750;
+const STABLE_AUDIO_MS = 5_000;
+/** The Baby Device reports a failed microphone up to this long after it failed. */
+const MICROPHONE_FAULT_LATENCY_MS = 1_500;
+/** The time that playback gets to resume after the system ends an interruption. */
+const RESUME_TIMEOUT_MS = 1_500;
+
+interface AudioFacts {
+  /** Null without an open session. */
+  progress: MediaProgress | null;
+  hasMicrophoneFault: boolean;
+  isInterrupted: boolean;
+}
+
+/**
+ * - `playing`: audio from a working microphone is being played.
+ * - `interrupted`: that audio arrives, and the system has reported that it stopped playback.
+ * - `stalled`: that audio arrives and does not play, with no report.
+ * - `missing`: that audio does not arrive.
+ */
+export type AudioCondition = 'playing' | 'interrupted' | 'stalled' | 'missing';
+
+/** Accounts for the time in which a camera could not be heard. All times are monotonic. */
+export class AudioContinuity {
+  condition: AudioCondition = 'missing';
+  /** The length of the current gap; 0 when there is none. */
+  gapMs = 0;
+  /** True after 5 s with no gap. */
+  isStable = false;
+  private earlierGapsMs = 0;
+  private lastGapAtMs: number;
+  private playedAtMs: number;
+  private receivedAtMs: number;
+  private interruptedAtMs = -Infinity;
+  private hasPlayed = false;
+
+  constructor(startedAtMs: number) {
+    this.lastGapAtMs = startedAtMs;
+    this.playedAtMs = startedAtMs;
+    this.receivedAtMs = startedAtMs;
+  }
+
+  /** The sum of all gaps since audio was last stable, so a link that keeps dropping adds up. */
+  get outageMs(): number {
+    return this.earlierGapsMs + this.gapMs;
+  }
+
+  update(nowMs: number, facts: AudioFacts): void {
+    if (facts.isInterrupted) this.interruptedAtMs = nowMs;
+    const isInterruptionRecent = nowMs - this.interruptedAtMs < RESUME_TIMEOUT_MS;
+    this.recordProgress(nowMs, facts);
+    this.condition = getCondition(nowMs, facts, isInterruptionRecent);
+
+    if (this.condition === 'playing' || this.condition === 'interrupted') {
+      // The wait for the first audio is not an outage.
+      if (this.hasPlayed) this.earlierGapsMs += this.gapMs;
+      this.hasPlayed = true;
+      this.gapMs = 0;
+    } else {
+      this.gapMs = nowMs - (isInterruptionRecent ? this.receivedAtMs : this.playedAtMs);
+      this.lastGapAtMs = nowMs;
+    }
+    this.isStable = nowMs - this.lastGapAtMs >= STABLE_AUDIO_MS;
+    if (this.isStable) this.earlierGapsMs = 0;
+  }
+
+  private recordProgress(nowMs: number, { progress, hasMicrophoneFault }: AudioFacts): void {
+    if (hasMicrophoneFault) {
+      this.playedAtMs = Math.min(this.playedAtMs, nowMs - MICROPHONE_FAULT_LATENCY_MS);
+      this.receivedAtMs = Math.min(this.receivedAtMs, nowMs - MICROPHONE_FAULT_LATENCY_MS);
+    } else if (progress) {
+      this.playedAtMs = Math.max(this.playedAtMs, progress.audioPlayedAtMs);
+      this.receivedAtMs = Math.max(this.receivedAtMs, progress.audioReceivedAtMs);
+    }
+  }
+}
+
+function getCondition(nowMs: number, facts: AudioFacts, isInterruptionRecent: boolean): AudioCondition {
+  const { progress, hasMicrophoneFault, isInterrupted } = facts;
+  if (!progress || hasMicrophoneFault) return 'missing';
+  if (!isInterrupted && nowMs - progress.audioPlayedAtMs < STALE_MEDIA_MS) return 'playing';
+  if (nowMs - progress.audioReceivedAtMs >= STALE_MEDIA_MS) return 'missing';
+  return isInterruptionRecent ? 'interrupted' : 'stalled';
+}

@@ -1,0 +1,56 @@
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { v4 as createUuid } from 'uuid';
+import { getNameSuffix } from '../models/name';
+import type { DeviceProfile } from '../models/records';
+import type { SecretStore } from '../platform/SecretStore';
+import { createKeyPair, type KeyPair } from '../protocol/crypto/keyPair';
+import { StorageError } from '../storage/StorageError';
+
+export interface LoadedIdentity {
+  profile: DeviceProfile;
+  keyPair: KeyPair;
+}
+
+/**
+ * Returns `storedProfile` with its key. A device without a key, new or restored from a copy of the database,
+ * takes a new key and a new deviceId. A key that cannot be read is never replaced.
+ */
+export async function loadIdentity(
+  storedProfile: DeviceProfile | undefined,
+  secretStore: SecretStore,
+): Promise<LoadedIdentity> {
+  try {
+    const privateKeyHex = storedProfile && (await secretStore.get(storedProfile.identityKeyPrivateRef));
+    if (!privateKeyHex) return await createIdentity(storedProfile, secretStore);
+    const keyPair = {
+      privateKey: hexToBytes(privateKeyHex),
+      publicKey: hexToBytes(storedProfile.identityKeyPublic),
+    };
+    return { profile: storedProfile, keyPair };
+  } catch (cause) {
+    throw new StorageError('secretStoreUnavailable', cause);
+  }
+}
+
+async function createIdentity(
+  storedProfile: DeviceProfile | undefined,
+  secretStore: SecretStore,
+): Promise<LoadedIdentity> {
+  const deviceId = createUuid();
+  const keyPair = createKeyPair();
+  const identityKeyPrivateRef = `identity.${deviceId}`;
+  await secretStore.set(identityKeyPrivateRef, bytesToHex(keyPair.privateKey));
+  const profile = {
+    role: null,
+    name: getNameSuffix(deviceId),
+    hasCustomName: false,
+    language: null,
+    premium: false,
+    premiumCheckedAt: null,
+    ...storedProfile,
+    deviceId,
+    identityKeyPublic: bytesToHex(keyPair.publicKey),
+    identityKeyPrivateRef,
+  };
+  return { profile, keyPair };
+}
