@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-const lensSchema = z.enum(['0.5', '1', '2', '3']);
+export const LENSES = ['0.5', '1', '2', '3'] as const;
+const lensSchema = z.enum(LENSES);
 export type Lens = z.infer<typeof lensSchema>;
-export const LENSES = lensSchema.options;
 
 const qualitySchema = z.enum(['low', 'medium', 'high']);
 export type Quality = z.infer<typeof qualitySchema>;

@@ -85,7 +85,14 @@ export class MonitoringService {
   }
 
   private updateMonitors(): void {
-    for (const monitor of this.monitorsByCameraId.values()) monitor.update();
+    const monitors = this.listMonitors();
+    for (const monitor of monitors) monitor.update();
+    if (!monitors.some(({ link }) => link.isPlaybackStalled(performance.now()))) return;
+    // Playback that has stopped with an error resumes only after every receive stream was closed.
+    for (const { connection } of monitors) {
+      connection.rebuild();
+      connection.closePreviousMedia();
+    }
   }
 
   private saveCameraIds(): void {

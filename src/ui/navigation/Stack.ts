@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationProp,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** Every screen, with its parameters. Each role's navigator registers its own. */
+export type Routes = {
+  RoleChoice: undefined;
+  Permissions: undefined;
+
+  BabyHome: undefined;
+
+  CameraList: undefined;
+  /** `repairCameraId` is set for "Pair again", which also works at the camera limit. */
+  AddCamera: { repairCameraId: string } | undefined;
+  Grid: undefined;
+  SingleView: { cameraId: string };
+  Activity: { cameraId: string };
+  Premium: undefined;
+
+  Settings: undefined;
+  Language: undefined;
+  Privacy: undefined;
+  NightCheck: undefined;
+  ConnectionHelp: undefined;
+  PairedParents: undefined;
+  SoundAlerts: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+export function useStackNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}
