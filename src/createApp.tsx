@@ -6,6 +6,7 @@ import type { Platform } from './core/platform/Platform';
 import { DisposableGroup } from './core/runtime/DisposableGroup';
 import { createI18n } from './i18n/createI18n';
 import { resolveLanguage } from './i18n/resolveLanguage';
+import { startNotifications } from './notifications/startNotifications';
 import { App } from './ui/App';
 import type { PlatformViews } from './ui/PlatformViews';
 
@@ -33,6 +34,7 @@ export function createApp({ platform, views }: AppOptions): RunningApp {
     disposables.addEffect([services.profile.state, services.lifecycle.state], () =>
       updateLanguage(i18n, services),
     );
+    disposables.addService(startNotifications(services, i18n));
   });
 
   return {

@@ -1,0 +1,47 @@
+import type { i18n as I18n } from 'i18next';
+import type { AppServices } from '../core/app/createAppServices';
+import type { Alert } from '../core/models/events';
+import { DisposableGroup } from '../core/runtime/DisposableGroup';
+import { createFormatters } from '../i18n/createFormatters';
+import { AlarmNotifications } from './AlarmNotifications';
+import { describeAlert, getAlertId } from './describeAlert';
+import { ForegroundServiceController } from './ForegroundServiceController';
+import { NotificationSender } from './NotificationSender';
+import { Watchdog } from './Watchdog';
+
+/** Turns the core's state and alerts into system notifications, with no React involved. */
+export function startNotifications(services: AppServices, i18n: I18n): { dispose(): void } {
+  const { platform, events, lifecycle, roles, systemResources } = services;
+  const disposables = new DisposableGroup();
+  const sender = new NotificationSender(platform, i18n);
+
+  disposables.addService(new ForegroundServiceController(services, i18n));
+
+  const watchdog = disposables.addService(new Watchdog(sender, i18n));
+  disposables.addEffect([systemResources.state], () =>
+    watchdog.setEnabled(systemResources.state.activeRole === 'parent'),
+  );
+
+  const alarmNotifications = new AlarmNotifications(sender, i18n, platform.systemSettings);
+  const roleDisposables = disposables.addService(new DisposableGroup());
+  disposables.addEffect([roles.state], () => {
+    roleDisposables.dispose();
+    if (roles.state.phase.name !== 'parent') return;
+    const { monitoring } = roles.state.phase.services;
+    roleDisposables.add(() => alarmNotifications.update([]));
+    // In the foreground the alarm panel shows the same.
+    roleDisposables.addEffect([monitoring.state, lifecycle.state], () =>
+      alarmNotifications.update(lifecycle.state.isForeground ? [] : monitoring.listMonitors()),
+    );
+  });
+
+  function displayAlert(alert: Alert): void {
+    // In the foreground a banner shows the same, but a call's own interface may cover it.
+    if (lifecycle.state.isForeground && alert.type !== 'playbackInterrupted') return;
+    const formatters = createFormatters(i18n, platform.systemSettings.uses24HourClock());
+    sender.display({ id: getAlertId(alert), channel: 'alert', ...describeAlert(alert, i18n, formatters) });
+  }
+  disposables.add(events.on('alert', displayAlert));
+
+  return disposables;
+}
