@@ -1,9 +1,24 @@
 import { registerRootComponent } from 'expo';
+import { AppStartup } from '../src/core/app/AppStartup';
+import { createApp } from '../src/createApp';
 import { BrowserPlatform } from './browser/BrowserPlatform';
-import { parseDeviceOptions } from './browser/deviceOptions';
-import { getFrameAgeMs } from './browser/media/captureTimestamp';
+import { DeviceHandle } from './browser/DeviceHandle';
+import { type DeviceOptions, parseDeviceOptions } from './browser/deviceOptions';
+import { createBrowserViews } from './browser/views/createBrowserViews';
+import { exposeDisplayedQrCode } from './browser/views/qrCodeCamera';
 import { Workbench } from './browser/workbench/Workbench';
 
-const options = parseDeviceOptions(window.location.search);
-if (options) window.device = { platform: new BrowserPlatform(options), getFrameAgeMs };
+function startDevice(options: DeviceOptions): DeviceHandle {
+  const platform = new BrowserPlatform(options);
+  if (!options.hasUi) return new DeviceHandle(platform, new AppStartup(platform));
+
+  const { RootComponent, startup } = createApp({ platform, views: createBrowserViews(options.networkName) });
+  registerRootComponent(RootComponent);
+  exposeDisplayedQrCode(options.networkName);
+  return new DeviceHandle(platform, startup);
+}
+
+// The page at "/" frames the devices, and each frame loads this bundle again with its options in the URL.
+const deviceOptions = parseDeviceOptions(window.location.search);
+if (deviceOptions) window.device = startDevice(deviceOptions);
 else registerRootComponent(Workbench);

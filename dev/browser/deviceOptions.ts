@@ -11,8 +11,8 @@ const deviceOptionsSchema = z.object({
   deviceNumber: z.int().min(1).max(200),
   /** Devices reach each other when they have the same `networkName`. */
   networkName: z.string().default('home'),
-  /** `core` runs the app's services without UI. `platform` runs nothing on the stand-ins. */
-  mode: z.enum(['app', 'core', 'platform']).default('app'),
+  /** Without UI, the device runs the app's services alone. */
+  hasUi: z.boolean().default(true),
   operatingSystem: z.enum(['ios', 'android']).optional(),
   languageTags: z.array(z.string()).optional(),
   /** An omitted permission is granted. Like `isPremium`, this applies to the first launch. */

@@ -5,7 +5,7 @@ const SAMPLE_RATE_HZ = 48_000;
 /** An audio track that loops a synthesized sound. */
 export class SyntheticMicrophone {
   readonly track: MediaStreamTrack;
-  private readonly context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
+  private readonly context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ, latencyHint: 'playback' });
   private readonly gainNode = new GainNode(this.context, { gain: 0 });
   private loop: { name: SoundName; node: AudioBufferSourceNode } | null = null;
   private isSuspended = false;

@@ -3,7 +3,7 @@ import { type DeviceOptionsInput, formatDeviceUrl } from '../../../dev/browser/d
 import { getChromiumLaunchOptions } from '../../../scripts/chromium';
 
 /** Keeps encoding cheap. Pass `cameraFormats: undefined` for a phone's own formats. */
-const SMALL_CAMERA_FORMATS = [{ width: 320, height: 180, maxFrameRate: 15 }];
+const SMALL_CAMERA_FORMATS = [{ width: 320, height: 180, maxFrameRate: 10 }];
 
 interface Fixtures {
   /** Opens a device in its own page, on one network with the test's other devices. `reload` restarts its app. */
@@ -39,6 +39,7 @@ export const test = baseTest.extend<Fixtures>({
       });
       const page = await context.newPage();
       await page.goto(url);
+      await page.waitForFunction(() => window.device.startup.state.phase.name !== 'loading');
       return page;
     });
   },
