@@ -27,10 +27,11 @@ export function PhoneFrame({ name, url, height }: PhoneFrameProps): ReactElement
   const [{ platform }, setPolledDevice] = useState<{ platform?: BrowserPlatform }>({});
 
   useEffect(() => {
-    const timer = setInterval(
-      () => setPolledDevice({ ...iframeRef.current?.contentWindow?.device }),
-      POLL_INTERVAL_MS,
-    );
+    const timer = setInterval(() => {
+      // `device` is missing while the frame loads.
+      const frameWindow: Partial<Window> = iframeRef.current?.contentWindow ?? {};
+      setPolledDevice({ platform: frameWindow.device?.platform });
+    }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
