@@ -1,0 +1,3 @@
+export function BabyRoot(): null {
+  return null;
+}

@@ -1,0 +1,55 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { MoonIllustration } from '../../components/MoonIllustration';
+import { Screen } from '../../components/Screen';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { iconSizes, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { RoleCard } from './RoleCard';
+import { useChooseRole } from './useChooseRole';
+
+const COMPACT_ILLUSTRATION_WIDTH = 168;
+
+export function RoleChoiceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isLandscape, isTablet, isCompactHeight } = useLayout();
+  const chooseRole = useChooseRole();
+  const hasTwoColumns = isLandscape && !isTablet;
+  return (
+    <Screen contentStyle={[styles.content, hasTwoColumns && styles.twoColumns]}>
+      <View style={[styles.welcome, !isTablet && styles.growing, hasTwoColumns && styles.column]}>
+        <MoonIllustration width={isCompactHeight ? COMPACT_ILLUSTRATION_WIDTH : undefined} />
+        <AppText role="heading" variant="display" align="center">
+          {t('setup.roleChoice.title')}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {t('setup.roleChoice.question')}
+        </AppText>
+      </View>
+      <View style={[styles.choices, hasTwoColumns && styles.column]}>
+        <RoleCard deviceRole="baby" onSelect={chooseRole} />
+        <RoleCard deviceRole="parent" onSelect={chooseRole} />
+        <View style={styles.privacyNote}>
+          <Icon icon={ShieldCheck} color="textSecondary" size={iconSizes.sm} />
+          <AppText variant="detail" color="textSecondary" style={layoutStyles.shrink}>
+            {t('setup.roleChoice.privacy')}
+          </AppText>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.xl },
+  twoColumns: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  column: { flexGrow: 1, flexBasis: 0 },
+  growing: { flexGrow: 1 },
+  welcome: { justifyContent: 'center', gap: spacing.sm },
+  choices: { gap: spacing.lg },
+  privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+});
