@@ -50,4 +50,5 @@ export const gradients = {
   videoBottom: ['rgba(11, 14, 23, 0)', colors.background],
   premium: ['#221A40', colors.background],
   alarm: ['#3D1A1E', '#1C1119'],
+  nightLight: ['#FFC470', '#F59A3C'],
 } as const;
