@@ -10,6 +10,7 @@ interface Layout {
   height: number;
   isLandscape: boolean;
   isTablet: boolean;
+  isPhoneLandscape: boolean;
   isCompactHeight: boolean;
   isCompactWidth: boolean;
   isLargeText: boolean;
@@ -22,6 +23,7 @@ export function useLayout(): Layout {
     height,
     isLandscape: width > height,
     isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
+    isPhoneLandscape: width > height && height < MIN_TABLET_SIDE,
     isCompactHeight: height < MIN_REGULAR_HEIGHT,
     isCompactWidth: width < MIN_REGULAR_WIDTH,
     isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
