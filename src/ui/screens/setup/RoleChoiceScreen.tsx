@@ -4,25 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { MoonIllustration } from '../../components/MoonIllustration';
 import { Screen } from '../../components/Screen';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { RoleCard } from './RoleCard';
+import { SetupIllustration } from './SetupIllustration';
 import { useChooseRole } from './useChooseRole';
-
-const COMPACT_ILLUSTRATION_WIDTH = 168;
 
 export function RoleChoiceScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape, isTablet, isCompactHeight } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
   const chooseRole = useChooseRole();
   const hasTwoColumns = isLandscape && !isTablet;
   return (
     <Screen contentStyle={[styles.content, hasTwoColumns && styles.twoColumns]}>
       <View style={[styles.welcome, !isTablet && styles.growing, hasTwoColumns && styles.column]}>
-        <MoonIllustration width={isCompactHeight ? COMPACT_ILLUSTRATION_WIDTH : undefined} />
+        <SetupIllustration />
         <AppText role="heading" variant="display" align="center">
           {t('setup.roleChoice.title')}
         </AppText>

@@ -42,8 +42,3 @@ export function useViewerLines(): ViewerLine[] {
     { icon: Mic, tone: 'accent', label: t('baby.viewers.talking'), names: talkerNames.join(separator) },
   ];
 }
-
-/** Returns `lines` as one text for screen readers. */
-export function describeViewerLines(lines: ViewerLine[]): string {
-  return lines.flatMap(({ label, names }) => [label, names]).join('\n');
-}

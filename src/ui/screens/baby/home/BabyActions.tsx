@@ -1,0 +1,51 @@
+import Moon from 'lucide-react-native/icons/moon';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useAppServices, useBabyServices } from '../../../contexts';
+import { spacing } from '../../../theme/metrics';
+
+/** Pair is the primary action until the first pairing, and Dim screen after it. */
+export function BabyActions(): ReactElement {
+  const { t } = useTranslation();
+  const { pairing, pairedParents, screen } = useBabyServices();
+  const { isOnWifi } = useSnapshot(useAppServices().network.state);
+  const isPaired = useSnapshot(pairedParents.state).devices.length > 0;
+  return (
+    <>
+      <View style={styles.buttons}>
+        <Button
+          label={t('baby.pair')}
+          icon={QrCode}
+          variant={isPaired ? 'secondary' : 'primary'}
+          disabled={!isOnWifi}
+          onPress={() => pairing.openOffer()}
+          style={styles.pairButton}
+        />
+        <Button
+          label={t('baby.dimScreen')}
+          icon={Moon}
+          variant={isPaired ? 'primary' : 'secondary'}
+          onPress={() => screen.setDimmed(true)}
+          style={styles.dimButton}
+        />
+      </View>
+      {!isPaired && (
+        <AppText variant="detail" color="textSecondary" align="center">
+          {t('baby.firstStep')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The shorter label takes most of the spare width, which evens out the two buttons.
+  pairButton: { flexGrow: 8 },
+  dimButton: { flexGrow: 1 },
+});

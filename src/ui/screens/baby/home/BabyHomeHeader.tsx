@@ -1,0 +1,52 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Touchable } from '../../../components/Touchable';
+import { useAppServices } from '../../../contexts';
+import { useStackNavigation } from '../../../navigation/Stack';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { iconSizes, spacing } from '../../../theme/metrics';
+import { DeviceNameSheet } from '../../settings/DeviceNameSheet';
+import { ViewerIndicator } from '../viewers/ViewerIndicator';
+
+export function BabyHomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { name } = useSnapshot(useAppServices().profile.state);
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <View style={styles.header}>
+      <View style={[layoutStyles.row, styles.titleRow]}>
+        <Touchable
+          aria-label={t('baby.rename', { name })}
+          onPress={() => setIsRenaming(true)}
+          style={styles.nameButton}
+        >
+          <AppText variant="title" numberOfLines={2} style={layoutStyles.shrink}>
+            {name}
+          </AppText>
+          <Icon icon={Pencil} color="textSecondary" size={iconSizes.sm} />
+        </Touchable>
+        <IconButton
+          icon={Settings}
+          label={t('common.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      <ViewerIndicator />
+      {isRenaming && <DeviceNameSheet onClose={() => setIsRenaming(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  titleRow: { justifyContent: 'space-between' },
+  nameButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
