@@ -4,9 +4,12 @@ import { BabyServicesContext, ParentServicesContext, useAppServices } from './co
 import { BabyRoot } from './screens/baby/BabyRoot';
 import { ParentRoot } from './screens/parent/ParentRoot';
 import { SetupRoot } from './screens/setup/SetupRoot';
+import { useEventToasts } from './shared/useEventToasts';
 
 export function RoleRoot(): ReactElement {
   const { phase } = useSnapshot(useAppServices().roles.state);
+  useEventToasts();
+
   switch (phase.name) {
     case 'roleChoice':
     case 'permissions':

@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconBadge } from '../../components/IconBadge';
+import { Spinner } from '../../components/Spinner';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useParentServices } from '../../contexts';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors, type ColorName } from '../../theme/colors';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { radii, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
+import { getCameraStatusText } from './cameraStatusText';
+import { getMonitoringBarText } from './getMonitoringBarText';
+import { SoundMeter } from './sound/SoundMeter';
+import { summarizeMonitoring, type MonitoringSummary } from './summarizeMonitoring';
+import { useMonitoredCameras, type MonitoredCamera } from './useMonitoredCameras';
+
+const REFRESH_INTERVAL_MS = 1_000;
+const TITLE_COLORS: Partial<Record<MonitoringSummary['condition'], ColorName>> = {
+  fault: 'danger',
+  sound: 'accent',
+};
+
+interface MonitoringBarProps {
+  /** The cameras that the screen shows already. */
+  excludedCameraIds?: readonly (string | null)[];
+}
+
+/** The most urgent state of the cameras that are monitored off screen. It is hidden when there are none. */
+export function MonitoringBar({ excludedCameraIds = [] }: MonitoringBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { monitoring } = useParentServices();
+  const { isCompactWidth, isLargeText } = useLayout();
+  const cameras = useMonitoredCameras().filter(({ id }) => !excludedCameraIds.includes(id));
+  const summary = summarizeMonitoring(cameras);
+  if (!summary) return null;
+
+  return (
+    <View
+      testID="monitoring-bar"
+      style={[styles.bar, !isLargeText && layoutStyles.row, summary.condition === 'fault' && styles.fault]}
+    >
+      {!isCompactWidth && !isLargeText && <ConditionIndicator {...summary} />}
+      <View style={!isLargeText && layoutStyles.fill}>
+        <SummaryText summary={summary} />
+        <MutedNote cameras={cameras} />
+      </View>
+      <Button
+        label={t('common.stop')}
+        aria-label={t('status.bar.stop')}
+        variant="scrim"
+        isCompact
+        onPress={() => monitoring.stopMonitoring(...cameras.map(({ id }) => id))}
+      />
+    </View>
+  );
+}
+
+function ConditionIndicator({ condition, cameras: [camera] }: MonitoringSummary): ReactElement {
+  const { t } = useTranslation();
+  if (condition === 'connecting') return <Spinner color="textSecondary" />;
+  if (condition !== 'fault') return <SoundMeter cameraId={camera.id} barCount={7} height={20} />;
+  return <IconBadge icon={getCameraStatusText(t, camera.link).icon} tone="danger" size="sm" />;
+}
+
+function SummaryText({ summary }: { summary: MonitoringSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
+  const isFocused = useIsFocused();
+  const { title, detail } = getMonitoringBarText(t, summary, (timestampMs) =>
+    formatDuration(nowMs - timestampMs),
+  );
+  useAnnouncement(isFocused ? title : null);
+  return (
+    <View accessible>
+      <AppText variant="control" color={TITLE_COLORS[summary.condition]}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+function MutedNote({ cameras }: { cameras: MonitoredCamera[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const mutedCount = cameras.filter(({ isMuted }) => isMuted).length;
+  if (mutedCount === 0) return null;
+  return (
+    <AppText variant="caption" color="accent">
+      {mutedCount === cameras.length ? t('status.muted') : t('status.bar.mutedCount', { count: mutedCount })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceRaised,
+  },
+  fault: { borderColor: colors.dangerBorder },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+
+interface InstructionLayoutProps {
+  instruction: ReactNode;
+  /** Follows the input. On a short screen, where it would be out of view, it replaces the instruction. */
+  error?: ReactElement | null;
+  hint?: ReactNode;
+  children: ReactNode;
+}
+
+/** Puts the instruction above the input, or beside it where the keyboard leaves no room for both. */
+export function InstructionLayout({
+  instruction,
+  error,
+  hint,
+  children,
+}: InstructionLayoutProps): ReactElement {
+  const { isCompactHeight, isPhoneLandscape } = useLayout();
+  return (
+    <View style={[styles.layout, !isCompactHeight && styles.spacious, isPhoneLandscape && styles.row]}>
+      <View style={isPhoneLandscape && styles.narrowColumn}>
+        {isCompactHeight && error ? error : instruction}
+      </View>
+      <View style={[styles.input, isPhoneLandscape && styles.wideColumn]}>
+        {children}
+        {!isCompactHeight && error}
+        {hint}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { gap: spacing.md },
+  spacious: { gap: spacing.xl, paddingTop: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.screen },
+  narrowColumn: { flex: 2 },
+  wideColumn: { flex: 3 },
+  input: { gap: spacing.lg },
+});

@@ -1,0 +1,6 @@
+import type { PairingFailure } from '../../../../core/parent/pairing/pairingResult';
+
+/** Returns whether the same PIN or QR code can still succeed after `reason`. */
+export function isTransientFailure(reason: PairingFailure): boolean {
+  return reason === 'unreachable' || reason === 'rateLimited' || reason === 'noWifi';
+}

@@ -1,0 +1,43 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { Button } from '../../../components/Button';
+import { useParentServices } from '../../../contexts';
+import { useStackNavigation } from '../../../navigation/Stack';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { MonitoringBar } from '../MonitoringBar';
+
+interface CameraListFooterProps {
+  hasCameras: boolean;
+  hasMonitoringBar: boolean;
+}
+
+export function CameraListFooter({ hasCameras, hasMonitoringBar }: CameraListFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const { isPhoneLandscape } = useLayout();
+  if (!hasCameras) {
+    return <Button label={t('cameras.add')} icon={Plus} onPress={() => navigation.navigate('AddCamera')} />;
+  }
+
+  const monitorButton = (
+    <Button label={t('cameras.list.monitor')} icon={LayoutGrid} onPress={() => navigation.navigate('Grid')} />
+  );
+  if (!hasMonitoringBar || monitors.length === 0) return monitorButton;
+  return (
+    <View style={isPhoneLandscape ? layoutStyles.row : styles.column}>
+      <View style={isPhoneLandscape && layoutStyles.fill}>
+        <MonitoringBar />
+      </View>
+      {monitorButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ column: { gap: spacing.md } });

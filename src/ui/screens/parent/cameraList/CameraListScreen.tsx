@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSnapshot } from 'valtio';
+import { Screen } from '../../../components/Screen';
+import { useParentServices } from '../../../contexts';
+import { NightCheckBanner } from '../../../shared/NightCheckBanner';
+import { NoWifiBanner } from '../../../shared/NoWifiBanner';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { MonitoringBar } from '../MonitoringBar';
+import { useProbing } from '../useProbing';
+import { CameraListFooter } from './CameraListFooter';
+import { CameraListHeader } from './CameraListHeader';
+import { CameraMenu } from './CameraMenu';
+import { CameraRow } from './CameraRow';
+import { EmptyCameraList } from './EmptyCameraList';
+
+export function CameraListScreen(): ReactElement {
+  const { devices } = useSnapshot(useParentServices().cameras.state);
+  const { isLargeText } = useLayout();
+  const [menuCameraId, setMenuCameraId] = useState<string | null>(null);
+  const menuCamera = devices.find(({ id }) => id === menuCameraId);
+  const hasCameras = devices.length > 0;
+  useProbing('cameraList');
+
+  // With large text a pinned monitoring bar would leave no room for the list, so it scrolls.
+  return (
+    <Screen
+      header={<CameraListHeader pairedCount={devices.length} />}
+      footer={<CameraListFooter hasCameras={hasCameras} hasMonitoringBar={!isLargeText} />}
+      contentStyle={styles.content}
+    >
+      {isLargeText && <MonitoringBar />}
+      <NoWifiBanner />
+      {devices.map((camera) => (
+        <CameraRow key={camera.id} camera={camera} onOpenMenu={() => setMenuCameraId(camera.id)} />
+      ))}
+      {hasCameras ? <NightCheckBanner /> : <EmptyCameraList />}
+      {menuCamera && <CameraMenu camera={menuCamera} onClose={() => setMenuCameraId(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });
