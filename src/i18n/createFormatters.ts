@@ -29,6 +29,8 @@ const DATE_FORMATS: Record<Language, { locale: Locale; twelveHourPattern: string
 export interface Formatters {
   /** "21:05" or "9:05 PM". */
   formatClockTime: (timestampMs: number) => string;
+  /** "21:05" or "9:05", for a large clock. */
+  formatClockDigits: (timestampMs: number) => string;
   /** "8 s", "42 min" or "5 h 12 min", rounded down. */
   formatDuration: (durationMs: number) => string;
   /** "just now" or "2 days ago". */
@@ -67,6 +69,7 @@ export function createFormatters(i18n: I18n, uses24HourClock: boolean): Formatte
   return {
     formatClockTime: (timestampMs) =>
       format(timestampMs, uses24HourClock ? 'H:mm' : twelveHourPattern, { locale }),
+    formatClockDigits: (timestampMs) => format(timestampMs, uses24HourClock ? 'H:mm' : 'h:mm'),
     formatDuration: (durationMs) => formatDuration(t, durationMs),
     formatRelativeTime: (timestampMs, nowMs) =>
       nowMs - timestampMs < MINUTE_MS

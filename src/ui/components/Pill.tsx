@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { StatusDot } from './StatusDot';
 
+const MAX_COMPACT_FONT_SCALE = 1.3;
+const COMPACT_ICON_SIZE = 14;
+
 type PillVariant = 'raised' | 'scrim' | 'tint' | 'solid';
 
 interface PillProps extends ViewProps {
@@ -18,6 +21,8 @@ interface PillProps extends ViewProps {
   icon?: LucideIcon;
   dotColor?: ColorName;
   numberOfLines?: number;
+  /** For a grid tile, whose size does not grow with the text. */
+  isCompact?: boolean;
 }
 
 function getPillColors(variant: PillVariant, tone: Tone): { fill: ColorName; content: ColorName } {
@@ -41,16 +46,26 @@ export function Pill({
   icon,
   dotColor,
   numberOfLines,
+  isCompact = false,
   children,
   style,
   ...viewProps
 }: PillProps): ReactElement {
   const { fill, content } = getPillColors(variant, tone);
   return (
-    <View style={[styles.pill, { backgroundColor: colors[fill] }, style]} {...viewProps}>
+    <View
+      style={[styles.pill, isCompact && styles.compact, { backgroundColor: colors[fill] }, style]}
+      {...viewProps}
+    >
       {dotColor && <StatusDot color={dotColor} />}
-      {icon && <Icon icon={icon} color={content} size={iconSizes.sm} />}
-      <AppText variant="label" color={content} numberOfLines={numberOfLines} style={layoutStyles.shrink}>
+      {icon && <Icon icon={icon} color={content} size={isCompact ? COMPACT_ICON_SIZE : iconSizes.sm} />}
+      <AppText
+        variant={isCompact ? 'caption' : 'label'}
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
+        color={content}
+        numberOfLines={numberOfLines}
+        style={layoutStyles.shrink}
+      >
         {label}
       </AppText>
       {children}
@@ -70,4 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
+  compact: { gap: spacing.xs, minHeight: 24, paddingHorizontal: spacing.sm },
 });
