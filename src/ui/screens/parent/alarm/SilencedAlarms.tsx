@@ -1,0 +1,50 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconBadge } from '../../../components/IconBadge';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { StopCameraButton } from './StopCameraButton';
+import { useAlarms } from './useAlarms';
+
+const COUNTDOWN_INTERVAL_MS = 1_000;
+/** The screen has its controls back, so this list must leave it most of the window. */
+const MAX_HEIGHT_FRACTION = 0.25;
+
+export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { formatCountdown } = useFormatters();
+  const { height, isLargeText } = useLayout();
+  const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
+  const { alarms } = useAlarms();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      indicatorStyle="white"
+      style={hasButtons && { maxHeight: height * MAX_HEIGHT_FRACTION }}
+      contentContainerStyle={[layoutStyles.column, styles.content]}
+    >
+      {alarms.map((alarm) => (
+        <View key={alarm.cameraId} style={layoutStyles.row}>
+          {!isLargeText && <IconBadge icon={BellOff} tone="danger" size="sm" />}
+          <View accessible style={layoutStyles.fill}>
+            <AppText variant="control">{t('alarm.title', { name: alarm.cameraName })}</AppText>
+            <AppText variant="detail" color="textSecondary">
+              {t('alarm.silenced', { countdown: formatCountdown(alarm.silencedUntil - currentTime) })}
+            </AppText>
+          </View>
+          {hasButtons && <StopCameraButton alarm={alarm} variant="scrim" hasShortLabel />}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { useParentServices } from '../../../contexts';
+import type { DisplayedAlarm } from './useAlarms';
+
+interface StopCameraButtonProps {
+  alarm: DisplayedAlarm;
+  variant: 'plain' | 'scrim';
+  /** Shows "Stop" alone, beside text that names the camera. */
+  hasShortLabel?: boolean;
+}
+
+export function StopCameraButton({
+  alarm,
+  variant,
+  hasShortLabel = false,
+}: StopCameraButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { monitoring } = useParentServices();
+  const fullLabel = t('alarm.stop', { name: alarm.cameraName });
+  return (
+    <Button
+      isCompact
+      variant={variant}
+      label={hasShortLabel ? t('common.stop') : fullLabel}
+      aria-label={fullLabel}
+      onPress={() => monitoring.stopMonitoring(alarm.cameraId)}
+    />
+  );
+}

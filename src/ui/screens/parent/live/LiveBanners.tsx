@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useSnapshot } from 'valtio';
+import { useAppServices } from '../../../contexts';
+import { NightCheckBanner } from '../../../shared/NightCheckBanner';
+import { NoWifiBanner } from '../../../shared/NoWifiBanner';
+import { SnoozeBanner } from '../sound/SnoozeBanner';
+import { useDeviceWarnings } from './useDeviceWarnings';
+import { WarningBanner } from './WarningBanner';
+
+/** The offer to snooze, and one banner for the most important problem. */
+export function LiveBanners({ hasNightCheck = true }: { hasNightCheck?: boolean }): ReactElement {
+  const { isOnWifi } = useSnapshot(useAppServices().network.state);
+  const warnings = useDeviceWarnings();
+  if (!isOnWifi) return <NoWifiBanner />;
+  return (
+    <>
+      <SnoozeBanner />
+      {warnings.length > 0 ? <WarningBanner warnings={warnings} /> : hasNightCheck && <NightCheckBanner />}
+    </>
+  );
+}

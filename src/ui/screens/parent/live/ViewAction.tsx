@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ActionButton } from '../../../components/ActionButton';
+import { IconButton } from '../../../components/IconButton';
+import { layoutStyles } from '../../../theme/layoutStyles';
+
+/** `labeled` shows the label beneath the button. The others show only the icon, on that fill. */
+export type ViewActionVariant = 'labeled' | 'scrim' | 'surface';
+
+export interface CameraActionProps {
+  cameraId: string;
+  variant: ViewActionVariant;
+}
+
+export function ViewAction({
+  variant,
+  isActive,
+  ...buttonProps
+}: ComponentProps<typeof ActionButton> & { variant: ViewActionVariant }): ReactElement {
+  return variant === 'labeled' ? (
+    <ActionButton isActive={isActive} style={layoutStyles.fill} {...buttonProps} />
+  ) : (
+    <IconButton variant={isActive ? 'accent' : variant} {...buttonProps} />
+  );
+}

@@ -1,0 +1,68 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Pill } from '../../../components/Pill';
+import { useStackNavigation } from '../../../navigation/Stack';
+import { sizes, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { BatteryPill } from '../BatteryPill';
+import { pictureStyles } from '../live/pictureStyles';
+import { StatusPill } from '../live/StatusPill';
+import { useHasControls } from '../live/useHasControls';
+import { MutedPill } from '../sound/MutedPill';
+import { SoundMeter } from '../sound/SoundMeter';
+import { SoundPill } from '../sound/SoundPill';
+import { FadingView } from './FadingView';
+import type { SingleViewProps } from './SingleViewProps';
+import { ViewControls } from './ViewControls';
+
+export function LandscapeHeader({
+  cameraId,
+  cameraName,
+  onStop,
+  areControlsVisible,
+}: SingleViewProps & { areControlsVisible: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isLargeText } = useLayout();
+  const hasControls = useHasControls();
+  return (
+    <View style={styles.header}>
+      {hasControls && (
+        <FadingView isVisible={areControlsVisible}>
+          <IconButton
+            variant="scrim"
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        </FadingView>
+      )}
+      <View style={[pictureStyles.pills, styles.status]}>
+        <Pill role="heading" variant="scrim" label={cameraName} numberOfLines={1} isCompact={isLargeText} />
+        <StatusPill cameraId={cameraId} isCompact={isLargeText} />
+        <SoundPill cameraId={cameraId} isCompact={isLargeText}>
+          <SoundMeter cameraId={cameraId} barCount={8} height={16} />
+        </SoundPill>
+        <MutedPill cameraId={cameraId} isCompact={isLargeText} />
+        <BatteryPill cameraId={cameraId} variant="scrim" />
+      </View>
+      {hasControls && (
+        <FadingView isVisible={areControlsVisible}>
+          <View style={pictureStyles.buttonGroup}>
+            <ViewControls cameraId={cameraId} />
+            <Button isCompact variant="scrim" label={t('common.stop')} onPress={onStop} />
+          </View>
+        </FadingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  status: { flex: 1, alignContent: 'center', minHeight: sizes.minTouchTarget },
+});

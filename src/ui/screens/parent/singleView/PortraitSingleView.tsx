@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen } from '../../../components/Screen';
+import { layoutStyles } from '../../../theme/layoutStyles';
+import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
+import { BatteryPill } from '../BatteryPill';
+import { CameraPicture } from '../live/CameraPicture';
+import { CoverActions } from '../live/CoverActions';
+import { isPictureCovered } from '../live/getPictureState';
+import { LiveBanners } from '../live/LiveBanners';
+import { LiveHeader } from '../live/LiveHeader';
+import { pictureStyles } from '../live/pictureStyles';
+import { StatusPill } from '../live/StatusPill';
+import { useHasControls } from '../live/useHasControls';
+import { usePictureState } from '../live/usePictureState';
+import { MutedPill } from '../sound/MutedPill';
+import { SoundCard } from '../sound/SoundCard';
+import { CameraActions } from './CameraActions';
+import { CoverCard } from './CoverCard';
+import { RemoteLensSelector, RemoteZoomQualityCard } from './RemoteControls';
+import type { SingleViewProps } from './SingleViewProps';
+import { ViewControls } from './ViewControls';
+
+export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewProps): ReactElement {
+  const { isLargeText } = useLayout();
+  const hasControls = useHasControls();
+  const pictureState = usePictureState(cameraId);
+  const isCovered = isPictureCovered(pictureState);
+  return (
+    <Screen layout="fill" header={<LiveHeader title={cameraName} onStop={onStop} />}>
+      <View style={styles.picture}>
+        <CameraPicture
+          cameraId={cameraId}
+          contentStyle={styles.pictureContent}
+          header={<PictureStatus cameraId={cameraId} />}
+          footer={hasControls && !isCovered && <PictureControls cameraId={cameraId} />}
+          coverActions={hasControls && !isLargeText && <CoverActions cameraId={cameraId} />}
+        />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+        style={styles.cards}
+        contentContainerStyle={[layoutStyles.column, styles.cardsContent]}
+      >
+        {hasControls && isCovered && isLargeText && <CoverCard cameraId={cameraId} state={pictureState} />}
+        <LiveBanners />
+        <SoundCard cameraId={cameraId} />
+        {hasControls && <RemoteZoomQualityCard cameraId={cameraId} />}
+      </ScrollView>
+      {hasControls && (
+        <View style={[layoutStyles.column, styles.actions]}>
+          <CameraActions cameraId={cameraId} variant={isLargeText ? 'surface' : 'labeled'} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+function PictureStatus({ cameraId }: { cameraId: string }): ReactElement {
+  return (
+    <View style={pictureStyles.pills}>
+      <StatusPill cameraId={cameraId} />
+      <MutedPill cameraId={cameraId} />
+      <View style={pictureStyles.trailing}>
+        <BatteryPill cameraId={cameraId} variant="scrim" />
+      </View>
+    </View>
+  );
+}
+
+function PictureControls({ cameraId }: { cameraId: string }): ReactElement {
+  return (
+    <View style={[pictureStyles.buttons, styles.pictureControls]}>
+      <RemoteLensSelector cameraId={cameraId} />
+      <ViewControls cameraId={cameraId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The picture takes all spare height and gives none up: the cards scroll.
+  picture: { flexGrow: 1, flexBasis: '36%', minHeight: 196 },
+  pictureContent: { padding: spacing.md },
+  pictureControls: { flexWrap: 'wrap-reverse' },
+  cards: { flexGrow: 0 },
+  cardsContent: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

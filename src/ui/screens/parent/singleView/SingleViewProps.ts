@@ -1,0 +1,5 @@
+export interface SingleViewProps {
+  cameraId: string;
+  cameraName: string;
+  onStop: () => void;
+}

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pill } from '../../../components/Pill';
+import { useSoundText } from './useSoundText';
+
+interface SoundPillProps {
+  cameraId: string;
+  isCompact?: boolean;
+  /** A meter, which needs the dark fill. */
+  children?: ReactNode;
+}
+
+/** "Quiet" or "Sound" over a picture. It is hidden while the camera is not live. */
+export function SoundPill({ cameraId, isCompact, children }: SoundPillProps): ReactElement | null {
+  const { kind, summary } = useSoundText(cameraId);
+  if (kind === 'notHeard') return null;
+  return (
+    <Pill
+      label={summary}
+      tone={kind === 'sound' || kind === 'talking' ? 'accent' : 'neutral'}
+      variant={kind === 'sound' && !children ? 'solid' : 'scrim'}
+      isCompact={isCompact}
+    >
+      {children}
+    </Pill>
+  );
+}
