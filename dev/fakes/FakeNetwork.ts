@@ -39,6 +39,10 @@ export class FakeNetwork {
     host.setAddress(this.allocateAddress(OTHER_SUBNET));
   }
 
+  isOnHomeNetwork(host: NetworkHost): boolean {
+    return host.isOnSubnetOf(`${HOME_SUBNET}.1`);
+  }
+
   /** Delivers the bytes that `tap` returns in place of each chunk's own. */
   tapTcp(tap: (chunk: TcpChunk) => Uint8Array): Unsubscribe {
     this.taps.add(tap);

@@ -65,12 +65,12 @@ export class FakeAudioSession implements AudioSession {
   }
 
   /** Stops playback and the alarm, as a call does. Packets still arrive. */
-  beginInterruption(): void {
+  beginInterruption({ isReported = true } = {}): void {
     void this.changeState(() => {
       this.interruption = 'ongoing';
       this.isAlarmPlaying = false;
     });
-    this.interruptionEvent.emit(true);
+    if (isReported) this.interruptionEvent.emit(true);
   }
 
   endInterruption({ isReported = true } = {}): void {
