@@ -44,5 +44,6 @@ export function describeAlert(alert: Alert, { t }: I18n, { formatPercent }: Form
 
 /** An alert replaces the earlier notification of its type for the same camera. */
 export function getAlertId(alert: Alert): string {
+  if (alert.type === 'sound') return `${alert.type}-${alert.cameraId}`;
   return 'cameraName' in alert ? `${alert.type}-${alert.cameraName ?? ''}` : alert.type;
 }

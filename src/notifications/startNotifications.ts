@@ -11,7 +11,7 @@ import { Watchdog } from './Watchdog';
 
 /** Turns the core's state and alerts into system notifications, with no React involved. */
 export function startNotifications(services: AppServices, i18n: I18n): { dispose(): void } {
-  const { platform, events, lifecycle, roles, systemResources } = services;
+  const { platform, audioSession, events, lifecycle, roles, systemResources } = services;
   const disposables = new DisposableGroup();
   const sender = new NotificationSender(platform, i18n);
 
@@ -42,6 +42,9 @@ export function startNotifications(services: AppServices, i18n: I18n): { dispose
     sender.display({ id: getAlertId(alert), channel: 'alert', ...describeAlert(alert, i18n, formatters) });
   }
   disposables.add(events.on('alert', displayAlert));
+  disposables.addEffect([audioSession.state], () => {
+    if (!audioSession.state.isInterrupted) sender.cancel(getAlertId({ type: 'playbackInterrupted' }));
+  });
 
   return disposables;
 }

@@ -35,14 +35,15 @@ export class AudioSessionService {
     this.requestUpdate();
   }
 
+  /** Applies the role again, which reclaims a session that the system took with no event. */
+  requestUpdate(): void {
+    const result = this.queue.enqueue(() => this.updateSession());
+    logRejection(this.platform.logger, 'updateAudioSession', result);
+  }
+
   dispose(): void {
     this.disposables.dispose();
     this.setRole(null);
-  }
-
-  private requestUpdate(): void {
-    const result = this.queue.enqueue(() => this.updateSession());
-    logRejection(this.platform.logger, 'updateAudioSession', result);
   }
 
   private async updateSession(): Promise<void> {

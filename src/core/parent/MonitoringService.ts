@@ -23,6 +23,10 @@ export class MonitoringService {
     for (const cameraId of storage.preferences.get('monitoredCameraIds')) this.addMonitor(cameraId);
   }
 
+  get isAtLimit(): boolean {
+    return this.monitorsByCameraId.size >= this.getMaxLiveCameras();
+  }
+
   findMonitor(cameraId: string): CameraMonitor | undefined {
     return this.monitorsByCameraId.get(cameraId);
   }
@@ -62,13 +66,11 @@ export class MonitoringService {
 
   private addMonitor(cameraId: string): boolean {
     const camera = this.dependencies.cameras.findById(cameraId);
-    const monitorCount = this.monitorsByCameraId.size;
-    if (!camera || this.monitorsByCameraId.has(cameraId) || monitorCount >= this.getMaxLiveCameras())
-      return false;
+    if (!camera || this.monitorsByCameraId.has(cameraId) || this.isAtLimit) return false;
     const monitor = new CameraMonitor(this.dependencies, camera);
     this.monitorsByCameraId.set(cameraId, monitor);
     this.state.monitors.push(monitor.state);
-    if (monitorCount === 0) {
+    if (this.monitorsByCameraId.size === 1) {
       this.activeResources.addInterval(() => this.updateMonitors(), UPDATE_INTERVAL_MS);
       this.activeResources.addService(new LocalDeviceAlerts(this.dependencies));
     }
@@ -88,6 +90,7 @@ export class MonitoringService {
     const monitors = this.listMonitors();
     for (const monitor of monitors) monitor.update();
     if (!monitors.some(({ link }) => link.isPlaybackStalled(performance.now()))) return;
+    this.dependencies.audioSession.requestUpdate();
     // Playback that has stopped with an error resumes only after every receive stream was closed.
     for (const { connection } of monitors) {
       connection.rebuild();

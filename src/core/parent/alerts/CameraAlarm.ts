@@ -32,9 +32,14 @@ export class CameraAlarm {
   }
 
   update(nowMs: number, link: LinkMonitor): void {
-    const isSilenced = this.state.status === 'silenced' && nowMs < this.silencedUntilMs;
-    if (link.continuity.isStable) this.state.status = 'off';
-    else if (!isSilenced && this.isDue(nowMs, link)) this.state.status = 'ringing';
+    this.state.status = this.getNextStatus(nowMs, link);
+  }
+
+  private getNextStatus(nowMs: number, link: LinkMonitor): AlarmState['status'] {
+    const { status } = this.state;
+    if (link.continuity.isStable) return 'off';
+    if (status === 'silenced' && nowMs < this.silencedUntilMs) return 'silenced';
+    return status === 'ringing' || this.isDue(nowMs, link) ? 'ringing' : 'off';
   }
 
   private isDue(nowMs: number, { state, continuity }: LinkMonitor): boolean {

@@ -9,10 +9,14 @@ import type { Alerter } from './Alerter';
 
 /** A phone at the edge of a thermal level crosses it again and again. */
 const MIN_HEAT_ALERT_INTERVAL_MS = 30 * 60_000;
+/** A battery on a weak charger does the same at a warning level. */
+const BATTERY_HYSTERESIS = 0.05;
 
 /** Chimes once when one phone's battery falls to a warning level, and when the phone becomes hot. */
 export class HealthAlerts {
-  private batteryWarning: BatteryWarning | null = null;
+  private alertedWarning: BatteryWarning | null = null;
+  private alertedBatteryLevel = 0;
+  private wasCharging = false;
   private wasOverheating = false;
   private lastHeatAlertAtMs = -Infinity;
 
@@ -20,14 +24,17 @@ export class HealthAlerts {
 
   /** `cameraName` is null for this device. */
   checkBattery(status: BatteryStatus, cameraName: string | null): void {
-    const previousWarning = this.batteryWarning;
-    this.batteryWarning = getBatteryWarning(status);
-    const hasWorsened =
-      this.batteryWarning !== null &&
-      this.batteryWarning !== previousWarning &&
-      previousWarning !== 'critical';
-    if (!hasWorsened || status.batteryLevel === null) return;
-    this.alerter.emitAlert({ type: 'lowBattery', cameraName, batteryLevel: status.batteryLevel });
+    const { batteryLevel, isCharging } = status;
+    if (batteryLevel === null) return;
+    const warning = getBatteryWarning(status);
+    const wasUnplugged = this.wasCharging && !isCharging;
+    const wasRecharged = !warning && batteryLevel >= this.alertedBatteryLevel + BATTERY_HYSTERESIS;
+    this.wasCharging = isCharging;
+    if (wasUnplugged || wasRecharged) this.alertedWarning = null;
+    if (!warning || warning === this.alertedWarning || this.alertedWarning === 'critical') return;
+    this.alertedWarning = warning;
+    this.alertedBatteryLevel = batteryLevel;
+    this.alerter.emitAlert({ type: 'lowBattery', cameraName, batteryLevel });
     this.alerter.playChime();
   }
 

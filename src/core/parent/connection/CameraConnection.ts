@@ -54,9 +54,9 @@ export class CameraConnection {
     if (this.phase.name !== 'closed' && !this.openSession) void this.connect();
   }
 
-  /** Ends the open session and reconnects after the backoff. */
+  /** Ends the session, open or still connecting, and reconnects after the backoff. */
   rebuild(): void {
-    if (this.openSession) this.scheduleRetry(null);
+    if (this.phase.name === 'session') this.scheduleRetry(null);
   }
 
   resetBackoff(): void {

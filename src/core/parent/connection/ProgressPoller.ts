@@ -11,6 +11,8 @@ export interface MediaProgress {
   audioReceivedAtMs: number;
   audioPlayedAtMs: number;
   videoDecodedAtMs: number;
+  /** Whether the latest poll found a new audio packet. */
+  isReceivingAudio: boolean;
 }
 
 /** Polls a connection's receivers to prove that audio arrives and plays, and that video decodes. */
@@ -19,6 +21,7 @@ export class ProgressPoller {
     audioReceivedAtMs: -Infinity,
     audioPlayedAtMs: -Infinity,
     videoDecodedAtMs: -Infinity,
+    isReceivingAudio: false,
   };
   isVideoPolled = false;
   private readonly previousCounters: InboundCounters = {
@@ -60,7 +63,8 @@ export class ProgressPoller {
     ]);
     // A counter may have stopped right after the previous poll, so only that time is proven.
     const { progress, previousPollAtMs } = this;
-    if (this.updateCounter('packetsReceived', audio)) progress.audioReceivedAtMs = previousPollAtMs;
+    progress.isReceivingAudio = this.updateCounter('packetsReceived', audio);
+    if (progress.isReceivingAudio) progress.audioReceivedAtMs = previousPollAtMs;
     if (this.updateCounter('jitterBufferEmittedCount', audio)) progress.audioPlayedAtMs = previousPollAtMs;
     if (this.updateCounter('framesDecoded', video)) progress.videoDecodedAtMs = previousPollAtMs;
     this.previousPollAtMs = pollAtMs;

@@ -28,7 +28,7 @@ export class AudioContinuity {
   condition: AudioCondition = 'missing';
   /** The length of the current gap; 0 when there is none. */
   gapMs = 0;
-  /** True after 5 s with no gap. */
+  /** True after 5 s of proven audio with no gap. */
   isStable = false;
   private earlierGapsMs = 0;
   private lastGapAtMs: number;
@@ -54,16 +54,19 @@ export class AudioContinuity {
     this.recordProgress(nowMs, facts);
     this.condition = getCondition(nowMs, facts, isInterruptionRecent);
 
-    if (this.condition === 'playing' || this.condition === 'interrupted') {
+    const audioProvenAtMs = isInterruptionRecent ? this.receivedAtMs : this.playedAtMs;
+    const hasAudio = this.condition === 'playing' || this.condition === 'interrupted';
+    // A gap that is too short to change `condition` still counts.
+    if (hasAudio && facts.progress?.isReceivingAudio) {
       // The wait for the first audio is not an outage.
       if (this.hasPlayed) this.earlierGapsMs += this.gapMs;
       this.hasPlayed = true;
       this.gapMs = 0;
     } else {
-      this.gapMs = nowMs - (isInterruptionRecent ? this.receivedAtMs : this.playedAtMs);
+      this.gapMs = nowMs - audioProvenAtMs;
       this.lastGapAtMs = nowMs;
     }
-    this.isStable = nowMs - this.lastGapAtMs >= STABLE_AUDIO_MS;
+    this.isStable = audioProvenAtMs - this.lastGapAtMs >= STABLE_AUDIO_MS;
     if (this.isStable) this.earlierGapsMs = 0;
   }
 

@@ -84,6 +84,7 @@ export class CameraMonitor {
     this.disposables.add(
       ...subscribeToRetryTriggers(dependencies, camera, this.connection),
       subscribeKey(camera, 'view', () => this.updateSpeaker()),
+      subscribe(dependencies.lifecycle.state, () => this.update()),
       subscribe(this.talkback.state, () => this.updateSpeaker()),
     );
   }
@@ -102,7 +103,7 @@ export class CameraMonitor {
     this.video.update(nowMs);
     this.talkback.update(nowMs, isLive);
     this.sound.update(nowMs, this.link.state);
-    this.soundAlerts.update(nowMs, this.sound.state.status);
+    this.soundAlerts.update(nowMs, this.sound.state.status, isLive && !this.talkback.isEchoExpected(nowMs));
     this.updateSpeaker();
     if (isLive) this.dependencies.cameras.markAsSeen(this.camera);
   }

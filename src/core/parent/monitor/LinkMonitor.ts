@@ -61,11 +61,13 @@ export class LinkMonitor {
 
   update(nowMs: number): void {
     const { continuity, connection } = this;
+    const hadGap = continuity.gapMs > 0;
     continuity.update(nowMs, {
       progress: connection.openSession?.media.poller.progress ?? null,
       hasMicrophoneFault: this.microphoneState !== 'active',
       isInterrupted: this.dependencies.audioSession.state.isInterrupted,
     });
+    if (!hadGap && continuity.gapMs > 0) this.state.lostAt = Math.round(Date.now() - continuity.gapMs);
     this.stalledSinceMs =
       continuity.condition === 'stalled' ? Math.min(this.stalledSinceMs, nowMs) : Infinity;
     if (continuity.condition === 'playing') connection.closePreviousMedia();
@@ -84,7 +86,6 @@ export class LinkMonitor {
       microphoneState,
       disconnectReason,
     });
-    if (state.status === 'live' && status !== 'live') state.lostAt = Math.round(Date.now() - gapMs);
     state.status = status;
     state.hasBeenLive ||= status === 'live';
     const { isOnWifi } = this.dependencies.network.state;

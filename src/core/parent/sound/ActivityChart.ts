@@ -18,7 +18,8 @@ export class ActivityChart {
   addSample(elapsedMs: number, sample: ActivityBar): void {
     while (elapsedMs >= MAX_BAR_COUNT * this.barDurationMs) this.halveResolution();
     const index = Math.floor(elapsedMs / this.barDurationMs);
-    while (this.bars.length < index) this.bars.push(EMPTY_BAR);
+    // Nothing was heard in a period that has no sample.
+    while (this.bars.length < index) this.bars.push({ ...EMPTY_BAR, hasGap: true });
     this.bars[index] = mergeBars(sample, this.bars[index]);
   }
 

@@ -6,6 +6,7 @@ import type { AlertPreferenceService } from '../alerts/AlertPreferenceService';
 import type { SoundStatus } from './SoundMonitor';
 
 const CHIME_INTERVAL_MS = 60_000;
+const MISSING_LEVEL_TIMEOUT_MS = 10_000;
 export const SNOOZE_DURATION_MS = 20 * 60_000;
 
 interface Dependencies {
@@ -21,6 +22,7 @@ export class SoundAlerts {
   private hasNotified = false;
   private nextChimeAtMs = -Infinity;
   private snoozedUntilMs = -Infinity;
+  private levelsMissingSinceMs = Infinity;
 
   constructor(
     private readonly dependencies: Dependencies,
@@ -33,7 +35,7 @@ export class SoundAlerts {
     this.state.isSnoozed = true;
   }
 
-  update(nowMs: number, soundStatus: SoundStatus): void {
+  update(nowMs: number, soundStatus: SoundStatus, areLevelsExpected: boolean): void {
     const { alerter, alertPreferences, lifecycle } = this.dependencies;
     this.state.isActive = soundStatus === 'sound' && alertPreferences.state.areSoundAlertsEnabled;
     this.state.isSnoozed = nowMs < this.snoozedUntilMs;
@@ -41,16 +43,23 @@ export class SoundAlerts {
       this.hasNotified = false;
       this.nextChimeAtMs = -Infinity;
     }
-    if (!this.state.isActive) return;
+    const areLevelsMissing = areLevelsExpected && soundStatus === 'unknown';
+    this.levelsMissingSinceMs = areLevelsMissing ? Math.min(this.levelsMissingSinceMs, nowMs) : Infinity;
+    // A muted camera that sends audio and no levels could otherwise hide any sound.
+    if (this.state.isActive || nowMs - this.levelsMissingSinceMs >= MISSING_LEVEL_TIMEOUT_MS)
+      this.playChimeIfDue(nowMs);
 
-    if (!this.hasNotified && !lifecycle.state.isForeground) {
+    if (this.state.isActive && !this.hasNotified && !lifecycle.state.isForeground) {
       this.hasNotified = true;
       alerter.emitAlert({ type: 'sound', cameraId: this.camera.id, cameraName: this.camera.name });
     }
-    if (this.camera.view.muted && !this.state.isSnoozed && nowMs >= this.nextChimeAtMs) {
-      this.nextChimeAtMs = nowMs + CHIME_INTERVAL_MS;
-      alerter.playChime();
-      if (alertPreferences.state.isVibrationEnabled) alerter.vibrate();
-    }
+  }
+
+  private playChimeIfDue(nowMs: number): void {
+    const { alerter, alertPreferences } = this.dependencies;
+    if (!this.camera.view.muted || this.state.isSnoozed || nowMs < this.nextChimeAtMs) return;
+    this.nextChimeAtMs = nowMs + CHIME_INTERVAL_MS;
+    alerter.playChime();
+    if (alertPreferences.state.isVibrationEnabled) alerter.vibrate();
   }
 }

@@ -7,6 +7,8 @@ import { ActivityLog } from './ActivityLog';
 import { SoundDetector } from './SoundDetector';
 
 const STALE_LEVEL_MS = 1_250;
+/** The detector counts levels, not time, so it would hold a sound across an outage or Talk of any length. */
+const MAX_SOUND_HOLD_MS = 15_000;
 const METER_RANGE_DB = 30;
 export const METER_SAMPLE_COUNT = 48;
 
@@ -35,7 +37,8 @@ export class SoundMonitor {
   readonly activity = new ActivityLog(Date.now());
   private readonly detector = new SoundDetector();
   private lastLevelAtMs = -Infinity;
-  private isSound = false;
+  private lastLoudLevelAtMs = -Infinity;
+  private isSoundDetected = false;
 
   constructor(private readonly preferences: Readonly<AlertPreferences>) {}
 
@@ -52,19 +55,21 @@ export class SoundMonitor {
       isLoud: reading.isAboveThreshold,
     };
     this.lastLevelAtMs = performance.now();
-    this.isSound = reading.isSound;
+    if (sample.isLoud) this.lastLoudLevelAtMs = this.lastLevelAtMs;
+    this.isSoundDetected = reading.isSound;
     this.meter.samples = ref([...this.meter.samples, sample].slice(-METER_SAMPLE_COUNT));
   }
 
   update(nowMs: number, link: Pick<LinkState, 'status' | 'hasBeenLive'>): void {
     const hasRecentLevel = nowMs - this.lastLevelAtMs < STALE_LEVEL_MS;
+    const isSound = this.isSoundDetected && nowMs - this.lastLoudLevelAtMs < MAX_SOUND_HOLD_MS;
     const isLive = link.status === 'live';
     if (!hasRecentLevel && this.meter.samples.length > 0) this.meter.samples = ref([]);
-    if (hasRecentLevel && this.isSound) this.setStatus('sound');
+    if (hasRecentLevel && isSound) this.setStatus('sound');
     else this.setStatus(hasRecentLevel && isLive ? 'quiet' : 'unknown');
 
     if (!link.hasBeenLive) return;
-    const liveCondition = this.isSound ? 'sound' : 'quiet';
+    const liveCondition = isSound ? 'sound' : 'quiet';
     this.activity.record(Date.now(), isLive ? liveCondition : 'gap', this.meter.samples.at(-1)?.level ?? 0);
   }
 

@@ -16,16 +16,17 @@ interface Dependencies extends Pick<DeviceServices, 'events' | 'lifecycle' | 'pr
 export class ViewMonitoring {
   private readonly disposables = new DisposableGroup();
   /** Opened cameras that the plan's limit holds back. A camera that the user stopped is not among them. */
-  private waitingCameraIds: string[] = [];
+  private waitingCameraIds: string[];
   private gridCameraIds: string[];
   private singleCameraId: string | null;
-  private isPremium: boolean;
+  /** The cameras that were monitored at the last update with Premium. */
+  private premiumCameraIds: string[] = [];
 
   constructor(private readonly dependencies: Dependencies) {
     const { lifecycle, profile, grid, liveView, monitoring } = dependencies;
     this.gridCameraIds = this.listGridCameraIds();
     this.singleCameraId = liveView.state.singleCameraId;
-    this.isPremium = profile.state.premium;
+    this.waitingCameraIds = monitoring.isAtLimit ? this.listOpenCameraIds() : [];
     this.disposables.addEffect(
       [liveView.state, grid.state, monitoring.state, profile.state, lifecycle.state],
       () => {
@@ -50,25 +51,33 @@ export class ViewMonitoring {
     return liveView.state.isGridOpen ? grid.state.slots.filter((id) => id !== null) : [];
   }
 
+  private listOpenCameraIds(): string[] {
+    return [this.dependencies.liveView.state.singleCameraId, ...this.listGridCameraIds()].filter(
+      (id) => id !== null,
+    );
+  }
+
   private followOpenedCameras(): void {
     const { liveView, monitoring, profile } = this.dependencies;
     const { isGridOpen, singleCameraId } = liveView.state;
     const gridCameraIds = this.listGridCameraIds();
-    const openCameraIds = singleCameraId === null ? gridCameraIds : [singleCameraId, ...gridCameraIds];
+    const openCameraIds = this.listOpenCameraIds();
 
     const closedCameraIds = [this.singleCameraId, ...(isGridOpen ? [] : this.gridCameraIds)];
     this.stopNeverLiveCameras((id) => closedCameraIds.includes(id) && !openCameraIds.includes(id));
 
-    const hasUpgraded = profile.state.premium && !this.isPremium;
+    if (!profile.state.premium) this.waitingCameraIds.push(...this.premiumCameraIds);
     const requestedCameraIds = openCameraIds.filter((id) => {
       const isNewlyOpened =
         id === singleCameraId ? id !== this.singleCameraId : !this.gridCameraIds.includes(id);
-      return isNewlyOpened || hasUpgraded || this.waitingCameraIds.includes(id);
+      return isNewlyOpened || this.waitingCameraIds.includes(id);
     });
     this.waitingCameraIds = requestedCameraIds.filter((id) => !monitoring.startMonitoring(id));
     this.gridCameraIds = gridCameraIds;
     this.singleCameraId = singleCameraId;
-    this.isPremium = profile.state.premium;
+    this.premiumCameraIds = profile.state.premium
+      ? monitoring.state.monitors.map(({ cameraId }) => cameraId)
+      : [];
   }
 
   private stopNeverLiveCameras(wasClosed: (cameraId: string) => boolean): void {
