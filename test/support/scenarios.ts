@@ -1,3 +1,4 @@
+import type { Notice } from '../../src/core/models/events';
 import type { DeviceOptions, Testbed } from './Testbed';
 import type { TestDevice } from './TestDevice';
 
@@ -28,7 +29,7 @@ export async function openSingleView(parentDevice: TestDevice, cameraId: string)
   await advanceTime(STABLE_CONNECTION_MS);
 }
 
-interface PairOptions {
+export interface PairOptions {
   baby?: DeviceOptions;
   parent?: DeviceOptions;
 }
@@ -44,4 +45,45 @@ export async function createLiveDevices(testbed: Testbed, options: PairOptions =
   const devices = await createPairedDevices(testbed, options);
   await openSingleView(devices.parentDevice, devices.cameraId);
   return { ...devices, monitor: getMonitor(devices.parentDevice, devices.cameraId) };
+}
+
+/** Returns one parent that is paired with `cameraCount` Baby Devices, named "Room 1", "Room 2" and so on. */
+export async function createHousehold(testbed: Testbed, cameraCount: number, parent: DeviceOptions = {}) {
+  const parentDevice = await testbed.startParent(parent);
+  const cameras: { babyDevice: TestDevice; cameraId: string }[] = [];
+  while (cameras.length < cameraCount) {
+    const babyDevice = await testbed.startBaby({ name: `Room ${cameras.length + 1}` });
+    cameras.push({ babyDevice, cameraId: await pairDevices(babyDevice, parentDevice) });
+  }
+  function getCamera(index: number) {
+    const camera = cameras[index];
+    if (!camera) throw new Error(`index ${index} exceeds cameraCount ${cameraCount}`);
+    return camera;
+  }
+  function listReceptions() {
+    return cameras.map(({ babyDevice }) => parentDevice.platform.webRtc.getReception(babyDevice.platform));
+  }
+  return { parentDevice, cameras, getCamera, listReceptions };
+}
+
+export async function openGrid(parentDevice: TestDevice) {
+  parentDevice.parent.liveView.setScreens({ isGridOpen: true, singleCameraId: null, isCovered: false });
+  await advanceTime(STABLE_CONNECTION_MS);
+}
+
+export async function closeLiveViews(parentDevice: TestDevice) {
+  parentDevice.parent.liveView.setScreens({ isGridOpen: false, singleCameraId: null, isCovered: false });
+  await advanceTime(0);
+}
+
+export async function setForeground(device: TestDevice, isForeground: boolean) {
+  device.platform.lifecycle.setForeground(isForeground);
+  await advanceTime(0);
+}
+
+/** Returns a list to which every later notice of the device's current launch is appended. */
+export function recordNotices(device: TestDevice) {
+  const notices: Notice[] = [];
+  device.app.events.on('notice', (notice) => notices.push(notice));
+  return notices;
 }
