@@ -32,9 +32,6 @@ async function startListenerWithConnection() {
 }
 
 test('creates a peer connection with no ICE server', () => {
-  // Jest loads the library's prebuilt JavaScript, which lacks the logging patch that Metro's bundle has.
-  jest.spyOn(console, 'log').mockImplementationOnce(jest.fn());
-
   createNativePlatform().createPeerConnection({ iceServers: [], bundlePolicy: 'max-bundle' });
 
   expect(nativeWebRtc.peerConnectionInit).toHaveBeenCalledWith(
