@@ -1,0 +1,44 @@
+import { Bonjour, type Service } from 'bonjour-service';
+import * as z from 'zod';
+import { SERVICE_TYPE, type Discovery } from '../../src/core/platform/Discovery';
+import type { Logger } from '../../src/core/platform/Logger';
+
+const SERVICE_OPTIONS = { type: SERVICE_TYPE.name, protocol: SERVICE_TYPE.protocol };
+
+const txtSchema = z.record(z.string(), z.unknown()).catch({});
+
+export function createBonjourDiscovery(logger: Logger): Discovery {
+  const bonjour = new Bonjour({}, (error: unknown) => logger.logError('answerMdnsQuery', error));
+  return {
+    publish({ instanceName, port, txt }, onPublished) {
+      const service = bonjour.publish({
+        ...SERVICE_OPTIONS,
+        name: instanceName,
+        // The default is the computer's host name without ".local", which other responders cannot resolve.
+        host: `${instanceName}.local`,
+        port,
+        txt,
+        disableIPv6: true,
+        // instanceName holds a UUID, so it cannot conflict.
+        probe: false,
+      });
+      service.once('up', onPublished);
+      return () => {
+        service.off('up', onPublished);
+        // A device has one advertisement at a time.
+        bonjour.unpublishAll();
+      };
+    },
+
+    browse({ onResolved, onRemoved }) {
+      function reportService({ name, port, addresses = [], txt }: Service): void {
+        onResolved({ instanceName: name, port, addresses, txt: txtSchema.parse(txt) });
+      }
+      const browser = bonjour.find(SERVICE_OPTIONS, reportService);
+      browser.on('srv-update', reportService);
+      browser.on('txt-update', reportService);
+      browser.on('down', ({ name }) => onRemoved(name));
+      return () => browser.stop();
+    },
+  };
+}
