@@ -4,11 +4,12 @@ import {
   type NativeStackNavigationProp,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Role } from '../../core/models/role';
 
 /** Every screen, with its parameters. Each role's navigator registers its own. */
 export type Routes = {
   RoleChoice: undefined;
-  Permissions: undefined;
+  Permissions: { role: Role };
 
   BabyHome: undefined;
 
