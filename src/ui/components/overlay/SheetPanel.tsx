@@ -33,8 +33,9 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
+      // `onClose` may ask a question and leave the sheet open.
+      offset.set(withTiming(0, SLIDE_TIMING));
       if (translationY > DISMISS_DISTANCE) onClose();
-      else offset.set(withTiming(0, SLIDE_TIMING));
     });
 
   return (
