@@ -39,7 +39,7 @@ export function createBabyServices(device: DeviceServices): BabyServices {
   const screen = disposables.addService(new ScreenService(device));
   const camera = disposables.addService(new CameraService(device));
   const microphone: MicrophoneService = disposables.addService(
-    new MicrophoneService(platform, () => viewers.state.viewers.length > 0),
+    new MicrophoneService(platform, () => viewers.listConnectedMedia().length > 0),
   );
   const sources = { camera: camera.state.capture, microphone: microphone.state };
   const viewers = disposables.addService(new ViewerService({ ...device, camera, screen, sources }));

@@ -12,7 +12,7 @@ export type Signal<Type extends DescriptionType> =
 
 export interface PeerLinkDependencies<Type extends DescriptionType> {
   platform: Pick<Platform, 'createPeerConnection' | 'logger'>;
-  network: NetworkService;
+  network: Pick<NetworkService, 'state'>;
   sendSignal: (signal: Signal<Type>) => void;
 }
 

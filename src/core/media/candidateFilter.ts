@@ -11,5 +11,5 @@ export function isLocalCandidate(candidate: string, localAddresses: readonly Loc
 
 /** A renegotiation lists every gathered candidate in its SDP, where they would bypass the filter. */
 export function removeCandidates(sdp: string): string {
-  return sdp.replace(/^a=candidate:.*\r?\n/gm, '');
+  return sdp.replace(/^a=candidate:.*\r?\n?/gm, '');
 }

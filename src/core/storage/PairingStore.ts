@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { proxy } from 'valtio/vanilla';
 import type { PairedDevice, RemoteIdentity } from '../models/records';
 import type { SecretStore } from '../platform/SecretStore';
+import { SerialQueue } from '../runtime/SerialQueue';
 import type { Repository } from './Repository';
 
 export interface PairingStoreState<Device> {
@@ -18,6 +19,8 @@ export interface PairingStoreState<Device> {
 export class PairingStore<Device extends PairedDevice> {
   readonly state: PairingStoreState<Device>;
   private readonly secretCache = new Map<string, Uint8Array>();
+  /** Orders SecretStore calls, so that a slow read cannot restore a secret that was replaced or deleted. */
+  private readonly secretQueue = new SerialQueue();
 
   constructor(
     private readonly repository: Repository<Device>,
@@ -31,6 +34,11 @@ export class PairingStore<Device extends PairedDevice> {
     return this.state.devices.find((device) => device.id === id);
   }
 
+  /** False once the device's record or secret is gone. */
+  isPaired(id: string): boolean {
+    return this.findById(id) !== undefined && !this.state.idsWithoutSecret.includes(id);
+  }
+
   /** A device that claims a known deviceId with another key is another device. */
   findByIdentity({ remoteDeviceId, remotePublicKey }: RemoteIdentity): Device | undefined {
     return this.state.devices.find(
@@ -39,20 +47,22 @@ export class PairingStore<Device extends PairedDevice> {
   }
 
   /** Adds `device`, or replaces the secret of a device that is already stored. */
-  async savePairing(device: Device, sharedSecret: Uint8Array): Promise<boolean> {
-    const isNew = !this.findById(device.id);
-    if (isNew && !this.repository.save(device)) return false;
-    try {
-      await this.secretStore.set(device.sharedSecretRef, bytesToHex(sharedSecret));
-    } catch (error) {
-      this.onWriteError(error);
-      if (isNew) this.repository.delete(device.id);
-      return false;
-    }
-    this.secretCache.set(device.id, sharedSecret);
-    this.setSecretMissing(device.id, false);
-    if (isNew) this.state.devices.push(device);
-    return true;
+  savePairing(device: Device, sharedSecret: Uint8Array): Promise<boolean> {
+    return this.secretQueue.enqueue(async () => {
+      const isNew = !this.findById(device.id);
+      if (isNew && !this.repository.save(device)) return false;
+      try {
+        await this.secretStore.set(device.sharedSecretRef, bytesToHex(sharedSecret));
+      } catch (error) {
+        this.onWriteError(error);
+        if (isNew) this.repository.delete(device.id);
+        return false;
+      }
+      this.secretCache.set(device.id, sharedSecret);
+      this.setSecretMissing(device.id, false);
+      if (isNew) this.state.devices.push(device);
+      return true;
+    });
   }
 
   /** Returns false, and changes nothing, when the write fails. */
@@ -69,18 +79,20 @@ export class PairingStore<Device extends PairedDevice> {
     if (this.findById(device.id)) this.repository.save(device);
   }
 
-  async deleteSecret(id: string): Promise<boolean> {
-    const device = this.findById(id);
-    if (!device || this.state.idsWithoutSecret.includes(id)) return true;
-    try {
-      await this.secretStore.delete(device.sharedSecretRef);
-    } catch (error) {
-      this.onWriteError(error);
-      return false;
-    }
-    this.secretCache.delete(id);
-    this.setSecretMissing(id, true);
-    return true;
+  deleteSecret(id: string): Promise<boolean> {
+    return this.secretQueue.enqueue(async () => {
+      const device = this.findById(id);
+      if (!device || this.state.idsWithoutSecret.includes(id)) return true;
+      try {
+        await this.secretStore.delete(device.sharedSecretRef);
+      } catch (error) {
+        this.onWriteError(error);
+        return false;
+      }
+      this.secretCache.delete(id);
+      this.setSecretMissing(id, true);
+      return true;
+    });
   }
 
   /** Follows a successful `deleteSecret`. */
@@ -92,18 +104,20 @@ export class PairingStore<Device extends PairedDevice> {
   }
 
   /** Resolves with null when the secret is missing. Rejects, and changes nothing, when it cannot be read. */
-  async getSecret(device: Device): Promise<Uint8Array | null> {
-    const cachedSecret = this.secretCache.get(device.id);
-    if (cachedSecret) return cachedSecret;
-    const secretHex = await this.secretStore.get(device.sharedSecretRef);
-    if (secretHex === null) {
-      this.setSecretMissing(device.id, true);
-      return null;
-    }
-    const secret = hexToBytes(secretHex);
-    this.secretCache.set(device.id, secret);
-    this.setSecretMissing(device.id, false);
-    return secret;
+  getSecret(device: Device): Promise<Uint8Array | null> {
+    return this.secretQueue.enqueue(async () => {
+      const cachedSecret = this.secretCache.get(device.id);
+      if (cachedSecret) return cachedSecret;
+      const secretHex = await this.secretStore.get(device.sharedSecretRef);
+      if (secretHex === null) {
+        this.setSecretMissing(device.id, true);
+        return null;
+      }
+      const secret = hexToBytes(secretHex);
+      this.secretCache.set(device.id, secret);
+      this.setSecretMissing(device.id, false);
+      return secret;
+    });
   }
 
   private setSecretMissing(id: string, isMissing: boolean): void {

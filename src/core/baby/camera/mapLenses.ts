@@ -4,12 +4,12 @@ import type { CameraDescriptor } from '../../platform/MediaCapture';
 const MIN_MAIN_FIELD_OF_VIEW_DEGREES = 50;
 const MAX_MAIN_FIELD_OF_VIEW_DEGREES = 90;
 
-/** Each lens's range of magnification relative to the main camera. Macro and depth cameras fall in the gaps. */
+/** Each lens's magnification relative to the main camera. Macro, depth and 5× cameras fall outside these. */
 const MAGNIFICATION_RANGES: readonly { lens: Lens; min: number; max: number }[] = [
   { lens: '0.5', min: 0, max: 0.75 },
   { lens: '1', min: 0.995, max: 1.005 },
   { lens: '2', min: 1.5, max: 2.6 },
-  { lens: '3', min: 2.6, max: Infinity },
+  { lens: '3', min: 2.6, max: 4 },
 ];
 
 export type LensMap = Partial<Record<Lens, CameraDescriptor>>;

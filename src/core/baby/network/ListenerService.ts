@@ -1,7 +1,7 @@
-import { proxy } from 'valtio/vanilla';
+import { proxy, subscribe } from 'valtio/vanilla';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { Listener, Socket } from '../../platform/Transport';
-import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { SerialQueue } from '../../runtime/SerialQueue';
 import { Timer } from '../../runtime/Timer';
 
@@ -10,14 +10,14 @@ const RETRY_DELAY_MS = 500;
 const MAX_SAVED_PORT_ATTEMPTS = 3;
 const ANY_PORT = 0;
 
-type Dependencies = Pick<DeviceServices, 'platform' | 'storage' | 'lifecycle'>;
+type Dependencies = Pick<DeviceServices, 'platform' | 'storage' | 'lifecycle' | 'network'>;
 
 /** Keeps a TCP listener open, on the previous port when it can, so that a parent's saved address stays valid. */
 export class ListenerService {
   readonly state = proxy<{ port: number | null }>({ port: null });
   private readonly queue = new SerialQueue();
   private readonly retryTimer = new Timer();
-  private readonly unsubscribe: Unsubscribe;
+  private readonly disposables = new DisposableGroup();
   private listener: Listener | null = null;
   private failureCount = 0;
   private isDisposed = false;
@@ -26,14 +26,18 @@ export class ListenerService {
     private readonly dependencies: Dependencies,
     private readonly onConnection: (socket: Socket) => void,
   ) {
-    // iOS reclaims the listener of a suspended app with no event.
-    this.unsubscribe = dependencies.lifecycle.onForeground(() => this.requestRestart());
+    this.disposables.add(
+      // iOS reclaims the listener of a suspended app with no event.
+      dependencies.lifecycle.onForeground(() => this.requestRestart()),
+      // On Android a socket belongs to the network that the process was bound to, and stops working with it.
+      subscribe(dependencies.network.state, () => this.requestRestart()),
+    );
     this.requestRestart();
   }
 
   dispose(): void {
     this.isDisposed = true;
-    this.unsubscribe();
+    this.disposables.dispose();
     this.requestRestart();
   }
 

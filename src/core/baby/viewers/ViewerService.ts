@@ -29,7 +29,8 @@ export class ViewerService {
   admitViewer(authenticated: AuthenticatedSession): ViewerSession | null {
     const { parent, hello, channel } = authenticated;
     this.updateParent(parent, hello.name, hello.premium);
-    const refusal = this.dependencies.storage.parents.findById(parent.id)
+    // The parent may have been unpaired during its handshake.
+    const refusal = this.dependencies.storage.parents.isPaired(parent.id)
       ? this.slots.acquire(parent.id)
       : 'unpaired';
     if (refusal) {
@@ -41,6 +42,7 @@ export class ViewerService {
       onPremiumChange: (isPremium) => this.updateParent(parent, hello.name, isPremium),
       onEnd: (reason) => this.handleSessionEnd(session, reason),
     });
+    this.slots.occupy(parent.id);
     this.sessionsByParentId.set(parent.id, session);
     this.state.viewers.push(session.viewer);
     return session;

@@ -10,7 +10,7 @@ export class ViewerSlots {
 
   constructor(private readonly isPremiumParent: (parentId: string) => boolean) {}
 
-  /** Returns null when `parentId` holds a slot afterwards. */
+  /** Returns null when a slot is reserved for `parentId` afterwards. */
   acquire(parentId: string): AdmissionRefusal | null {
     const holderIds = this.listHolderIds();
     if (!holderIds.includes(parentId)) {
@@ -18,8 +18,13 @@ export class ViewerSlots {
       if (holderIds.length >= PREMIUM_LIMITS.maxViewersPerCamera) return 'viewerLimitReached';
       if (holderIds.length >= maxViewersPerCamera) return 'premiumRequired';
     }
-    this.expiresAtMsByParentId.set(parentId, Infinity);
+    this.reserve(parentId);
     return null;
+  }
+
+  /** Keeps the slot until `reserve` or `release`. */
+  occupy(parentId: string): void {
+    this.expiresAtMsByParentId.set(parentId, Infinity);
   }
 
   reserve(parentId: string): void {

@@ -9,7 +9,9 @@ import { parseAdvertisement, type AdvertisedDevice } from '../../protocol/messag
 import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { Timer } from '../../runtime/Timer';
 
-const MAX_SERVICE_COUNT = 64;
+const MAX_DEVICE_COUNT = 64;
+/** A device that loses Wi-Fi cannot withdraw its advertisement, which then stays cached beside the next one. */
+const MAX_SERVICE_COUNT_PER_DEVICE = 3;
 const CONFIRMATION_TIMEOUT_MS = 5_000;
 const MIN_RESCAN_INTERVAL_MS = 10_000;
 
@@ -37,12 +39,13 @@ export class DiscoveryService {
     restartBrowse();
   }
 
-  /** Returns the discovered address of `deviceId` and `knownAddress`, where each is on a local subnet. */
+  /** Returns the advertised addresses of `deviceId`, newest first, then `knownAddress`. All are on a local subnet. */
   listAddresses(deviceId: string, knownAddress: SocketAddress | null): SocketAddress[] {
-    const discovered = this.state.devices.find((device) => device.deviceId === deviceId);
-    const addresses = discovered ? [{ host: discovered.host, port: discovered.port }] : [];
-    if (knownAddress && !areAddressesEqual(knownAddress, discovered)) addresses.push(knownAddress);
-    return addresses.filter(({ host }) => isOnLocalSubnet(host, this.dependencies.network.state.addresses));
+    const addresses = this.listServices(deviceId).map(([, { host, port }]) => ({ host, port }));
+    if (knownAddress) addresses.push(knownAddress);
+    return addresses
+      .filter((address, index) => addresses.findIndex((other) => areAddressesEqual(address, other)) === index)
+      .filter(({ host }) => isOnLocalSubnet(host, this.dependencies.network.state.addresses));
   }
 
   /** Queries the network again, since an announcement can be lost. */
@@ -77,12 +80,20 @@ export class DiscoveryService {
 
   private addService(service: ResolvedService): void {
     const device = parseAdvertisement(service, this.dependencies.network.state.addresses);
+    if (!device) return;
+    const isListed = this.listServices(device.deviceId).length > 0;
+    if (!isListed && this.state.devices.length >= MAX_DEVICE_COUNT) return;
     const previousDevice = this.devicesByInstanceName.get(service.instanceName);
-    if (!device || (!previousDevice && this.devicesByInstanceName.size >= MAX_SERVICE_COUNT)) return;
     this.unconfirmedInstanceNames.delete(service.instanceName);
     this.devicesByInstanceName.set(service.instanceName, device);
-    this.updateDevices();
+    const excessServices = this.listServices(device.deviceId).slice(MAX_SERVICE_COUNT_PER_DEVICE);
+    this.removeServices(excessServices.map(([instanceName]) => instanceName));
     if (!areAddressesEqual(device, previousDevice)) this.events.emit('announced', device.deviceId);
+  }
+
+  /** Returns the newest first. */
+  private listServices(deviceId: string): [instanceName: string, device: DiscoveredDevice][] {
+    return [...this.devicesByInstanceName].filter(([, device]) => device.deviceId === deviceId).reverse();
   }
 
   private removeServices(instanceNames: Iterable<string>): void {

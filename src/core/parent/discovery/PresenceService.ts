@@ -26,6 +26,7 @@ export class PresenceService {
   });
   private readonly limitConcurrency = pLimit(MAX_CONCURRENT_PROBES);
   private readonly pendingProbes = new Map<string, Promise<void>>();
+  private readonly offerAddressesByDeviceId = new Map<string, SocketAddress>();
   private lastPairingProbeAtMs = -Infinity;
   private isDisposed = false;
 
@@ -36,12 +37,18 @@ export class PresenceService {
     return performance.now() - this.lastPairingProbeAtMs < 2 * PROBE_INTERVALS_MS.pairing;
   }
 
+  /** Returns the address at which `deviceId` reported an open offer to its latest probe. */
+  findOfferAddress(deviceId: string): SocketAddress | undefined {
+    return this.offerAddressesByDeviceId.get(deviceId);
+  }
+
   startProbing(purpose: keyof typeof PROBE_INTERVALS_MS): Unsubscribe {
     const { lifecycle, discovery } = this.dependencies;
     const disposables = new DisposableGroup();
     const probeInForeground = (): void => {
-      if (!lifecycle.state.isForeground) return;
+      if (this.isDisposed || !lifecycle.state.isForeground) return;
       if (purpose === 'pairing') this.lastPairingProbeAtMs = performance.now();
+      if (discovery.state.devices.length === 0) discovery.requestRescan();
       void this.probeDevices(this.listDeviceIds());
     };
     disposables.addInterval(probeInForeground, PROBE_INTERVALS_MS[purpose]);
@@ -86,6 +93,8 @@ export class PresenceService {
     const { presence, address } = await locateDevice(platform, deviceId, this.isDisposed ? [] : addresses);
     if (this.isDisposed) return;
     if (camera && address) cameras.markAsSeen(camera);
+    if (presence === 'open' && address) this.offerAddressesByDeviceId.set(deviceId, address);
+    else this.offerAddressesByDeviceId.delete(deviceId);
     const knownDeviceIds = this.listDeviceIds();
     const entries = Object.entries({ ...this.state.presenceByDeviceId, [deviceId]: presence });
     this.state.presenceByDeviceId = Object.fromEntries(entries.filter(([id]) => knownDeviceIds.includes(id)));

@@ -12,21 +12,27 @@ interface DeviceLocation {
   address: SocketAddress | null;
 }
 
-/** Probes `addresses` in order, and returns the first at which `deviceId` answers. */
+/** Probes all `addresses` together, and returns the first at which `deviceId` answers. */
 export async function locateDevice(
   { transport, logger }: Pick<Platform, 'transport' | 'logger'>,
   deviceId: string,
   addresses: readonly SocketAddress[],
 ): Promise<DeviceLocation> {
-  let presence: Presence = 'unreachable';
-  for (const address of addresses) {
-    try {
-      const pairingStatus = await probeDevice({ transport, address, signal: new AbortController().signal });
-      if (pairingStatus.deviceId === deviceId) return { presence: pairingStatus.status, address };
-    } catch (error) {
-      if (error instanceof RejectionError && error.code === 'unsupportedVersion') presence = error.code;
-      if (!(error instanceof ConnectionError)) logger.logError('probeDevice', error);
-    }
-  }
-  return { presence, address: null };
+  const controller = new AbortController();
+  const locations: DeviceLocation[] = [];
+  let failure: Presence = 'unreachable';
+  await Promise.all(
+    addresses.map(async (address) => {
+      try {
+        const pairingStatus = await probeDevice({ transport, address, signal: controller.signal });
+        if (pairingStatus.deviceId !== deviceId) return;
+        locations.push({ presence: pairingStatus.status, address });
+        controller.abort();
+      } catch (error) {
+        if (error instanceof RejectionError && error.code === 'unsupportedVersion') failure = error.code;
+        if (!(error instanceof ConnectionError)) logger.logError('probeDevice', error);
+      }
+    }),
+  );
+  return locations[0] ?? { presence: failure, address: null };
 }

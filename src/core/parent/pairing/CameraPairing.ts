@@ -5,8 +5,9 @@ import type { SocketAddress } from '../../platform/Transport';
 import { ConnectionError, RejectionError } from '../../protocol/errors';
 import { parseQrCode } from '../../protocol/messages/qrCode';
 import { initiatePairing, type PairingCredential } from '../../protocol/pairing/initiatePairing';
+import { SerialQueue } from '../../runtime/SerialQueue';
 import type { CameraRegistry } from '../cameras/CameraRegistry';
-import type { DiscoveredDevice, DiscoveryService } from '../discovery/DiscoveryService';
+import type { DiscoveryService } from '../discovery/DiscoveryService';
 import { locateDevice, type Presence } from '../discovery/locateDevice';
 import type { PresenceService } from '../discovery/PresenceService';
 import { createFailure, type PairingFailure, type PairingResult } from './pairingResult';
@@ -31,6 +32,8 @@ export class CameraPairing {
   /** Limits the guesses of a device that poses as the camera. */
   private readonly runCountByPin = new Map<string, number>();
   private readonly abortController = new AbortController();
+  /** Runs never overlap, so two of them cannot both take the last free camera record. */
+  private readonly runQueue = new SerialQueue();
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -41,20 +44,21 @@ export class CameraPairing {
     if (pin.status !== 'complete') return createFailure('invalidPin');
     if (!network.state.isOnWifi) return createFailure('noWifi');
 
-    const candidates = discovery.state.devices.filter((device) => !deviceId || device.deviceId === deviceId);
-    if (this.filterByPresence(candidates, 'open').length !== 1 || !presence.isProbingForPairing) {
-      await presence.probeDevices(candidates.map((device) => device.deviceId));
+    const deviceIds = deviceId ? [deviceId] : discovery.state.devices.map((device) => device.deviceId);
+    if (this.listOpenOffers(deviceIds).length !== 1 || !presence.isProbingForPairing) {
+      await presence.probeDevices(deviceIds);
     }
-    const openDevices = this.filterByPresence(candidates, 'open');
-    const [device] = openDevices;
-    if (!device) return createFailure(this.explainMissingOffer(candidates));
-    if (openDevices.length > 1)
-      return { status: 'severalOffers', devices: openDevices.map((open) => ({ ...open })) };
+    const [offer, ...otherOffers] = this.listOpenOffers(deviceIds);
+    if (!offer) return createFailure(this.explainMissingOffer(deviceIds));
+    if (otherOffers.length > 0) {
+      const devices = discovery.state.devices.filter((device) => presence.findOfferAddress(device.deviceId));
+      return { status: 'severalOffers', devices: devices.map((device) => ({ ...device })) };
+    }
 
     const runCount = this.runCountByPin.get(pin.digits) ?? 0;
     if (runCount >= MAX_PIN_ATTEMPTS) return createFailure('tooManyAttempts');
     this.runCountByPin.set(pin.digits, runCount + 1);
-    return this.runPairing(device, { mode: 'pin', deviceId: device.deviceId, pin: pin.digits });
+    return this.enqueueRun(offer.address, { mode: 'pin', deviceId: offer.deviceId, pin: pin.digits });
   }
 
   async pairWithQrCode(text: string): Promise<PairingResult> {
@@ -64,27 +68,31 @@ export class CameraPairing {
     if (!network.state.isOnWifi) return createFailure('noWifi');
 
     const { id, host, port, nonce, pk } = parsed.code;
-    const addressesFromCodeFirst = discovery.listAddresses(id, { host, port }).reverse();
-    const { address } = await locateDevice(platform, id, addressesFromCodeFirst);
+    const { address } = await locateDevice(platform, id, discovery.listAddresses(id, { host, port }));
     if (!address) return createFailure('unreachable');
-    return this.runPairing(address, { mode: 'qr', deviceId: id, nonce: hexToBytes(nonce), publicKey: pk });
+    return this.enqueueRun(address, { mode: 'qr', deviceId: id, nonce: hexToBytes(nonce), publicKey: pk });
   }
 
   dispose(): void {
     this.abortController.abort();
   }
 
-  private filterByPresence(devices: DiscoveredDevice[], expected: Presence): DiscoveredDevice[] {
-    return devices.filter(
-      ({ deviceId }) => this.dependencies.presence.state.presenceByDeviceId[deviceId] === expected,
-    );
+  private listOpenOffers(deviceIds: string[]): { deviceId: string; address: SocketAddress }[] {
+    return deviceIds.flatMap((deviceId) => {
+      const address = this.dependencies.presence.findOfferAddress(deviceId);
+      return address ? [{ deviceId, address }] : [];
+    });
   }
 
-  private explainMissingOffer(devices: DiscoveredDevice[]): PairingFailure {
-    const match = FAILURES_BY_PRESENCE.find(
-      ([presence]) => this.filterByPresence(devices, presence).length > 0,
-    );
+  private explainMissingOffer(deviceIds: string[]): PairingFailure {
+    const { presenceByDeviceId } = this.dependencies.presence.state;
+    const presences = deviceIds.map((deviceId) => presenceByDeviceId[deviceId]);
+    const match = FAILURES_BY_PRESENCE.find(([presence]) => presences.includes(presence));
     return match?.[1] ?? 'unreachable';
+  }
+
+  private enqueueRun(address: SocketAddress, credential: PairingCredential): Promise<PairingResult> {
+    return this.runQueue.enqueue(() => this.runPairing(address, credential));
   }
 
   private async runPairing(address: SocketAddress, credential: PairingCredential): Promise<PairingResult> {

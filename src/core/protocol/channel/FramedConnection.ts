@@ -13,7 +13,10 @@ export class FramedConnection {
   private hasRemoteClosed = false;
   private resumeReader: (() => void) | null = null;
 
-  constructor(private readonly socket: Socket) {
+  constructor(
+    private readonly socket: Socket,
+    private readonly onClose?: () => void,
+  ) {
     socket.onData((bytes) => this.receiveBytes(bytes));
     socket.onClose(() => {
       this.hasRemoteClosed = true;
@@ -69,6 +72,7 @@ export class FramedConnection {
     this.closeError = error;
     this.deadlineTimer.cancel();
     this.socket.close(finalPayload && encodeFrame(finalPayload));
+    this.onClose?.();
     this.resumeReader?.();
   }
 }

@@ -11,21 +11,27 @@ export interface ConnectionTarget {
 }
 
 export async function openConnection(target: ConnectionTarget): Promise<FramedConnection> {
-  const connection = new FramedConnection(await connectWithTimeout(target));
-  if (target.signal.aborted) connection.close();
-  target.signal.addEventListener('abort', () => connection.close());
+  const { signal } = target;
+  const socket = await connectWithTimeout(target);
+  const closeConnection = (): void => connection.close();
+  const connection = new FramedConnection(socket, () => signal.removeEventListener('abort', closeConnection));
+  signal.addEventListener('abort', closeConnection);
+  if (signal.aborted) closeConnection();
   return connection;
 }
 
 async function connectWithTimeout({ transport, address, signal }: ConnectionTarget): Promise<Socket> {
+  if (signal.aborted) throw new ConnectionError(`connect to ${address.host}:${address.port} was aborted`);
   const controller = new AbortController();
-  const timeout = setTimeout(() => controller.abort(), CONNECT_TIMEOUT_MS);
-  signal.addEventListener('abort', () => controller.abort());
+  const abortConnect = (): void => controller.abort();
+  const timeout = setTimeout(abortConnect, CONNECT_TIMEOUT_MS);
+  signal.addEventListener('abort', abortConnect);
   try {
     return await transport.connect(address, controller.signal);
   } catch (cause) {
     throw new ConnectionError(`cannot connect to ${address.host}:${address.port}`, { cause });
   } finally {
     clearTimeout(timeout);
+    signal.removeEventListener('abort', abortConnect);
   }
 }

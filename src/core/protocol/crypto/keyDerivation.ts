@@ -20,7 +20,10 @@ export function derivePairingKeys(mode: 'pin' | 'qr', secret: Uint8Array): Uint8
   return [keys.slice(0, KEY_LENGTH), keys.slice(KEY_LENGTH)];
 }
 
-export function deriveSharedSecret({ chainingKey, handshakeHash }: HandshakeResult): Uint8Array {
+export function deriveSharedSecret({
+  chainingKey,
+  handshakeHash,
+}: Pick<HandshakeResult, 'chainingKey' | 'handshakeHash'>): Uint8Array {
   return deriveBytes(chainingKey, 'shared secret', KEY_LENGTH, handshakeHash);
 }
 

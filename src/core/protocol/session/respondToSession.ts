@@ -53,6 +53,8 @@ export async function respondToSession(
   const hello = await channel.receive();
   if (hello.type !== 'hello') throw new ProtocolError(`first message has type ${hello.type}, expected hello`);
   if (hello.deviceId !== parent.remoteDeviceId) {
+    // The parent has lost its identity key and taken a new deviceId. Only pairing again repairs that.
+    channel.close({ type: 'bye', reason: 'unpaired' });
     throw new ProtocolError(`hello.deviceId ${hello.deviceId} differs from ${parent.remoteDeviceId}`);
   }
   return { parent, hello, channel };
