@@ -12,9 +12,10 @@ interface NameFormProps {
   submitLabel: string;
   /** Receives only a valid, normalized name. */
   onSubmit: (name: string) => void;
+  onChangeText?: (text: string) => void;
 }
 
-export function NameForm({ initialName, submitLabel, onSubmit }: NameFormProps): ReactElement {
+export function NameForm({ initialName, submitLabel, onSubmit, onChangeText }: NameFormProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useAppServices().platform;
   const [text, setText] = useState(initialName);
@@ -22,6 +23,11 @@ export function NameForm({ initialName, submitLabel, onSubmit }: NameFormProps):
   const result = parseName(text);
   // An empty field is a normal step while a name is replaced, so it is an error only after a submit.
   const isErrorShown = result.status === 'invalid' && (hasSubmitted || result.reason !== 'empty');
+
+  function updateText(nextText: string): void {
+    setText(nextText);
+    onChangeText?.(nextText);
+  }
 
   function submitName(): void {
     setHasSubmitted(true);
@@ -40,7 +46,7 @@ export function NameForm({ initialName, submitLabel, onSubmit }: NameFormProps):
         autoComplete="off"
         autoCorrect={false}
         submitBehavior="submit"
-        onChangeText={setText}
+        onChangeText={updateText}
         onSubmitEditing={submitName}
       />
       <Button label={submitLabel} onPress={submitName} />

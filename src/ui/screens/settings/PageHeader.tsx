@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Header } from '../../components/Header';
 import { BabyServicesContext } from '../../contexts';
 import { useStackNavigation } from '../../navigation/Stack';
-import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { ViewerIndicator } from '../baby/viewers/ViewerIndicator';
 
@@ -24,6 +23,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginHorizontal: spacing.screen,
     marginBottom: spacing.sm,
-    backgroundColor: colors.surfaceRaised,
   },
 });

@@ -9,6 +9,7 @@ import { MessageState } from '../../components/MessageState';
 import { Screen } from '../../components/Screen';
 import { useBabyServices, useParentServices } from '../../contexts';
 import { useStackNavigation } from '../../navigation/Stack';
+import { useLayout } from '../../theme/useLayout';
 import { RoleCard } from '../setup/RoleCard';
 import { SetupIllustration } from '../setup/SetupIllustration';
 import { useChooseRole } from '../setup/useChooseRole';
@@ -37,6 +38,7 @@ interface RoleChangeScreenProps {
 function RoleChangeScreen({ currentRole, connectedNames }: RoleChangeScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { isCompactHeight } = useLayout();
   const chooseRole = useChooseRole();
   const [unconfirmedRole, setUnconfirmedRole] = useState<Role | null>(null);
 
@@ -54,7 +56,7 @@ function RoleChangeScreen({ currentRole, connectedNames }: RoleChangeScreenProps
   return (
     <Screen header={<PageHeader title={t('settings.role.title')} />}>
       <MessageState
-        illustration={<SetupIllustration />}
+        illustration={!isCompactHeight && <SetupIllustration />}
         title={t('setup.roleChoice.question')}
         message={t('settings.role.pairingsKept')}
       />

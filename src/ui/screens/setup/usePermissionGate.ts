@@ -33,9 +33,10 @@ export function usePermissionGate(role: Role): PermissionGate {
   const optionalNames = listOptionalPermissions(role, platform.systemSettings.operatingSystem);
 
   function getItemStatus(name: PermissionName): GateItem['status'] {
+    if (statuses[name] !== 'undetermined') return statuses[name];
     if (name === pendingName) return 'pending';
     // After a first refusal Android can prompt again, so the status stays `undetermined`.
-    return phase === 'answered' && statuses[name] === 'undetermined' ? 'denied' : statuses[name];
+    return phase === 'answered' ? 'denied' : 'undetermined';
   }
 
   async function requestPermissions(): Promise<void> {
@@ -53,7 +54,7 @@ export function usePermissionGate(role: Role): PermissionGate {
       isRequired: requiredNames.includes(name),
       status: getItemStatus(name),
     })),
-    isRequesting: phase === 'requesting' || pendingName !== null,
+    isRequesting: phase === 'requesting',
     isBlocked: requiredNames.some((name) => getItemStatus(name) === 'denied'),
     canPrompt: requiredNames.some((name) => statuses[name] === 'undetermined'),
     requestPermissions,

@@ -34,7 +34,7 @@ export function BabyActions(): ReactElement {
           style={styles.dimButton}
         />
       </View>
-      {!isPaired && (
+      {!isPaired && isOnWifi && (
         <AppText variant="detail" color="textSecondary" align="center">
           {t('baby.firstStep')}
         </AppText>

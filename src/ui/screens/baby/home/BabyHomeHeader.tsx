@@ -13,7 +13,6 @@ import { useStackNavigation } from '../../../navigation/Stack';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../../theme/metrics';
 import { DeviceNameSheet } from '../../settings/DeviceNameSheet';
-import { ViewerIndicator } from '../viewers/ViewerIndicator';
 
 export function BabyHomeHeader(): ReactElement {
   const { t } = useTranslation();
@@ -21,32 +20,28 @@ export function BabyHomeHeader(): ReactElement {
   const { name } = useSnapshot(useAppServices().profile.state);
   const [isRenaming, setIsRenaming] = useState(false);
   return (
-    <View style={styles.header}>
-      <View style={[layoutStyles.row, styles.titleRow]}>
-        <Touchable
-          aria-label={t('baby.rename', { name })}
-          onPress={() => setIsRenaming(true)}
-          style={styles.nameButton}
-        >
-          <AppText variant="title" numberOfLines={2} style={layoutStyles.shrink}>
-            {name}
-          </AppText>
-          <Icon icon={Pencil} color="textSecondary" size={iconSizes.sm} />
-        </Touchable>
-        <IconButton
-          icon={Settings}
-          label={t('common.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </View>
-      <ViewerIndicator />
+    <View style={[layoutStyles.row, styles.header]}>
+      <Touchable
+        aria-label={t('baby.rename', { name })}
+        onPress={() => setIsRenaming(true)}
+        style={styles.nameButton}
+      >
+        <AppText variant="title" numberOfLines={2} style={layoutStyles.shrink}>
+          {name}
+        </AppText>
+        <Icon icon={Pencil} color="textSecondary" size={iconSizes.sm} />
+      </Touchable>
+      <IconButton
+        icon={Settings}
+        label={t('common.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
       {isRenaming && <DeviceNameSheet onClose={() => setIsRenaming(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
-  titleRow: { justifyContent: 'space-between' },
+  header: { justifyContent: 'space-between', paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   nameButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,24 +1,34 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
 import { Screen } from '../../../components/Screen';
+import { useBabyServices } from '../../../contexts';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { PairingSheet } from '../pairing/PairingSheet';
+import { ViewerIndicator } from '../viewers/ViewerIndicator';
 import { BabyBanners } from './BabyBanners';
 import { BabyHomeHeader } from './BabyHomeHeader';
 import { CameraPreview } from './CameraPreview';
 import { CameraStateMessage } from './CameraStateMessage';
 import { ControlPanel } from './ControlPanel';
 
-const SIDE_PANEL_WIDTH = 360;
+const SIDE_PANEL_WIDTH = 330;
 
 export function BabyHomeScreen(): ReactElement {
   const { isLandscape } = useLayout();
+  const { offer } = useSnapshot(useBabyServices().pairing.state);
   return (
-    <Screen layout="fill" background={<CameraPreview />} contentStyle={styles.columns}>
+    <Screen
+      layout="fill"
+      background={<CameraPreview />}
+      header={<BabyHomeHeader />}
+      contentStyle={styles.columns}
+    >
       <View style={layoutStyles.fill}>
-        <BabyHomeHeader />
+        {/* The pairing sheet shows the indicator above its own panel. */}
+        {offer.status === 'closed' && <ViewerIndicator style={styles.indicator} />}
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[layoutStyles.column, styles.content]}
@@ -32,7 +42,7 @@ export function BabyHomeScreen(): ReactElement {
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.sidePanel}
-          contentContainerStyle={[styles.content, styles.sideContent]}
+          contentContainerStyle={styles.sideContent}
         >
           <ControlPanel />
         </ScrollView>
@@ -44,7 +54,8 @@ export function BabyHomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
+  indicator: { marginHorizontal: spacing.screen },
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxWidth: '50%' },
-  sideContent: { paddingLeft: 0 },
+  sideContent: { flexGrow: 1, paddingRight: spacing.screen, paddingBottom: spacing.md },
 });

@@ -14,19 +14,18 @@ export function ControlPanel(): ReactElement {
   const { camera, cameraControls } = useBabyServices();
   const { settings, cameraState } = useSnapshot(camera.state);
   const { pendingSettings } = useSnapshot(cameraControls.state);
+  const hasCamera = cameraState === 'starting' || cameraState === 'active';
   const controlProps: CameraControlProps = {
     confirmed: settings,
     pending: pendingSettings,
-    isDisabled: cameraState !== 'active',
+    isDisabled: cameraState === 'starting',
     onChange: (changes) => cameraControls.requestSettings(changes),
   };
   return (
     <View style={styles.panel}>
-      <View style={layoutStyles.center}>
-        <LensSelector {...controlProps} />
-      </View>
-      <Card style={styles.card}>
-        <ZoomQualityControls {...controlProps} />
+      <View style={layoutStyles.center}>{hasCamera && <LensSelector {...controlProps} />}</View>
+      <Card style={hasCamera && styles.cardWithSlider}>
+        {hasCamera && <ZoomQualityControls {...controlProps} />}
         <BabyActions />
       </Card>
     </View>
@@ -35,5 +34,5 @@ export function ControlPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { marginTop: 'auto', gap: spacing.md },
-  card: { paddingTop: spacing.sm },
+  cardWithSlider: { paddingTop: spacing.sm },
 });

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: 18,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.surfaceRaised,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
