@@ -1,7 +1,19 @@
+import { nativeStorageDirectory } from '../../test/support/native/localModules';
 import { nativeSqlite, nativeSqliteConnection } from '../../test/support/native/nativeSqlite';
 import { createDatabase } from './createDatabase';
 
 afterEach(() => jest.clearAllMocks());
+
+test.each(['open', 'erase'] as const)('%s uses the directory that backups exclude', async (method) => {
+  nativeStorageDirectory.getPath.mockResolvedValueOnce('/app/Library/Storage');
+
+  await createDatabase()[method]();
+
+  expect(nativeSqlite.open).toHaveBeenCalledWith({
+    name: 'monitor.sqlite',
+    location: '/app/Library/Storage',
+  });
+});
 
 test('passes values as bound parameters', async () => {
   const connection = await createDatabase().open();

@@ -25,6 +25,10 @@ export const nativeLocalNetwork = installExpoModule('LocalNetwork', {
   setWifiLock: jest.fn(() => Promise.resolve()),
 });
 
+export const nativeStorageDirectory = installExpoModule('StorageDirectory', {
+  getPath: jest.fn(() => Promise.resolve('/app/no_backup')),
+});
+
 export const nativeThermalState = installExpoModule('ThermalState', {
   getLevel: jest.fn(() => Promise.resolve(0)),
 });
