@@ -1,7 +1,6 @@
 import '../../test/support/native/allNativeModules';
 import { DeviceEventEmitter } from 'react-native';
 import { nativeTcpSocket } from '../../test/support/native/nativeTcpSocket';
-import { nativeWebRtc } from '../../test/support/native/nativeWebRtc';
 import { createNativePlatform } from './createNativePlatform';
 
 const ADDRESS = { host: '192.168.1.20', port: 4000 };
@@ -30,15 +29,6 @@ async function startListenerWithConnection() {
   });
   return { listener: await result, id };
 }
-
-test('creates a peer connection with no ICE server', () => {
-  createNativePlatform().createPeerConnection({ iceServers: [], bundlePolicy: 'max-bundle' });
-
-  expect(nativeWebRtc.peerConnectionInit).toHaveBeenCalledWith(
-    { iceServers: [], bundlePolicy: 'max-bundle' },
-    expect.any(Number),
-  );
-});
 
 describe('the transport on react-native-tcp-socket', () => {
   test('connects with a timeout', async () => {

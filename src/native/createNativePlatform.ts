@@ -1,5 +1,4 @@
 import TcpSocket from 'react-native-tcp-socket';
-import { RTCPeerConnection } from 'react-native-webrtc';
 import Zeroconf from 'react-native-zeroconf';
 import type { Logger } from '../core/platform/Logger';
 import type { Platform } from '../core/platform/Platform';
@@ -15,6 +14,7 @@ import { createHaptics } from './createHaptics';
 import { createLocalNetwork } from './createLocalNetwork';
 import { createMediaCapture } from './createMediaCapture';
 import { createNotifier } from './createNotifier';
+import { createPeerConnection } from './createPeerConnection';
 import { createPermissions } from './createPermissions';
 import { createPower } from './createPower';
 import { createSecretStore } from './createSecretStore';
@@ -42,7 +42,7 @@ export function createNativePlatform(): Platform {
     secretStore: createSecretStore(),
     systemSettings: createSystemSettings(),
     transport: createTcpTransport(TcpSocket),
-    createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
+    createPeerConnection,
     createPremiumStore: createLocalPremiumStore,
   };
 }

@@ -21,6 +21,9 @@ export const nativeWebRtc = {
   mediaStreamTrackSetEnabled: jest.fn(),
   mediaStreamTrackSetVideoEffects: jest.fn(),
   peerConnectionInit: jest.fn(() => true),
+  peerConnectionSetRemoteDescription: jest.fn((_connectionId: number, sdpInfo: { sdp: string }) =>
+    Promise.resolve({ sdpInfo, transceiversInfo: [] }),
+  ),
 };
 
 NativeModules.WebRTCModule = nativeWebRtc;
