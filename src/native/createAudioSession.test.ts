@@ -20,6 +20,18 @@ test.each([
   await expect(createAudioSession().activate(role)).resolves.toBe(expected);
 });
 
+test.each([
+  ['baby', true],
+  ['parent', false],
+] as const)(
+  'activation as %s sets the preference for the built-in microphone to %s',
+  async (role, expected) => {
+    await createAudioSession().activate(role);
+
+    expect(nativeAudioSession.activate).toHaveBeenCalledWith(expected);
+  },
+);
+
 test('reports the start and the end of an interruption', async () => {
   const audioSession = createAudioSession();
   const listener = jest.fn();

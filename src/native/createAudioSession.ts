@@ -24,7 +24,9 @@ export function createAudioSession(): AudioSession {
     requiresOpenStream: Platform.OS === 'ios',
     async activate(role) {
       activeRole = role;
-      return !isInterrupted(await audioSessionModule.activate());
+      // iOS otherwise records from any connected Bluetooth headset, which may be in another room.
+      const prefersBuiltInMicrophone = role === 'baby';
+      return !isInterrupted(await audioSessionModule.activate(prefersBuiltInMicrophone));
     },
     deactivate() {
       activeRole = null;

@@ -46,7 +46,7 @@ test('marks a watchdog notification so that it passes Focus and Do Not Disturb',
 test.each([
   ['watchdog', Platform.select({ ios: 'alarm.wav', android: 'alarm' })],
   ['alert', 'default'],
-  ['alarm', undefined],
+  ['alarm', Platform.select({ ios: 'alarm.wav', android: undefined })],
 ] as const)('the %s channel has the sound %s', async (channel, expectedSound) => {
   const notification = await displayNotification({ channel });
 

@@ -20,7 +20,8 @@ interface ChannelOptions {
 
 // A patch makes Android play the sound `alarm` at alarm volume, also in silent mode.
 const CHANNEL_OPTIONS: Record<NotificationChannel, ChannelOptions> = {
-  alarm: { category: AndroidCategory.ALARM, androidSound: {}, iosSound: {} },
+  // iOS can lower the app's own alarm during voice processing, and refuses it during an interruption.
+  alarm: { category: AndroidCategory.ALARM, androidSound: {}, iosSound: { sound: 'alarm.wav' } },
   alert: {
     category: AndroidCategory.EVENT,
     androidSound: { sound: 'default' },
