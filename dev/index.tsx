@@ -12,7 +12,7 @@ function startDevice(options: DeviceOptions): DeviceHandle {
   const platform = new BrowserPlatform(options);
   if (!options.hasUi) return new DeviceHandle(platform, new AppStartup(platform));
 
-  const { RootComponent, startup } = createApp({ platform, views: createBrowserViews(options.networkName) });
+  const { RootComponent, startup } = createApp({ platform, views: createBrowserViews(options) });
   registerRootComponent(RootComponent);
   exposeDisplayedQrCode(options.networkName);
   return new DeviceHandle(platform, startup);

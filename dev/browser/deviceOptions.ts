@@ -21,6 +21,8 @@ const deviceOptionsSchema = z.object({
   /** Small formats let many devices run at once. */
   cameraFormats: z.array(cameraFormatSchema).optional(),
   hasSingleLens: z.boolean().default(false),
+  /** Delivers upright frames, as a phone that stands on its short edge does. */
+  isCameraPortrait: z.boolean().default(false),
   /** Adds noise to each frame, which makes bitrates realistic. */
   hasSensorNoise: z.boolean().default(false),
   /** Draws the capture time into each frame, for `getFrameAgeMs`. */

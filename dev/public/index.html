@@ -19,6 +19,18 @@
       #root {
         display: flex;
       }
+      #root:empty::after {
+        content: 'Building the app. The first start can take a minute.';
+        margin: auto;
+        font: 16px system-ui;
+        color: #a7aec4;
+        animation: fade-in 0.3s 3s backwards;
+      }
+      @keyframes fade-in {
+        from {
+          opacity: 0;
+        }
+      }
     </style>
   </head>
   <body>

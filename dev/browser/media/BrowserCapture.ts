@@ -73,7 +73,12 @@ export class BrowserCapture extends FakeCapture {
     const format = this.getFrameFormat(track);
     const camera = this.cameras.find(({ deviceId }) => deviceId === format?.deviceId);
     if (!format || !camera?.fieldOfViewDegrees) return null;
-    return { ...format, fieldOfViewDegrees: camera.fieldOfViewDegrees, zoom };
+    return {
+      ...format,
+      fieldOfViewDegrees: camera.fieldOfViewDegrees,
+      zoom,
+      isPortrait: this.options.isCameraPortrait,
+    };
   }
 
   private getSoundName(processing: AudioProcessing): SoundName {

@@ -11,11 +11,13 @@ const REFERENCE_FIELD_OF_VIEW_DEGREES = 69;
 const REFERENCE_WIDTH = 1_280;
 
 export interface SceneView {
+  /** The longer side. */
   width: number;
   height: number;
   frameRate: number;
   fieldOfViewDegrees: number;
   zoom: number;
+  isPortrait: boolean;
 }
 
 export function loadSceneImage(): Promise<HTMLImageElement> {
@@ -31,7 +33,8 @@ function applySceneTransform(context: CanvasRenderingContext2D, view: SceneView)
   const lensFactor =
     getHalfAngleTangent(REFERENCE_FIELD_OF_VIEW_DEGREES) / getHalfAngleTangent(view.fieldOfViewDegrees);
   const scale = (lensFactor * view.zoom * view.width) / REFERENCE_WIDTH;
-  context.setTransform(scale, 0, 0, scale, view.width / 2, view.height / 2);
+  context.setTransform(scale, 0, 0, scale, context.canvas.width / 2, context.canvas.height / 2);
+  if (view.isPortrait) context.rotate(Math.PI / 2);
 }
 
 /** A video track of a drawn nursery. The SVG is rasterized once for each view, not for each frame. */
@@ -61,8 +64,8 @@ export class NurseryScene {
     this.view = view;
     clearInterval(this.frameTimer);
     if (!view) return;
-    for (const { canvas } of [this.frame, this.backdrop])
-      Object.assign(canvas, { width: view.width, height: view.height });
+    const [width, height] = view.isPortrait ? [view.height, view.width] : [view.width, view.height];
+    for (const { canvas } of [this.frame, this.backdrop]) Object.assign(canvas, { width, height });
     applySceneTransform(this.backdrop, view);
     this.backdrop.drawImage(this.image, -this.image.width / 2, -this.image.height / 2);
     this.drawFrame(view);

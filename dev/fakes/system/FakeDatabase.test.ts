@@ -37,9 +37,10 @@ test('fails to read a damaged file', async () => {
   expect(() => connection.execute('PRAGMA user_version')).toThrow('file is not a database');
 });
 
-test('opens an empty database after a damaged file is erased', async () => {
+test('opens an empty database after a copy of a damaged file is erased', async () => {
   const { database } = createFakePlatform(new FakeNetwork());
   database.damageFile();
+  database.file = database.file?.slice() ?? null;
   (await database.open()).close();
 
   await database.erase();

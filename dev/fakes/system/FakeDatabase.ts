@@ -5,7 +5,8 @@ import type { FakeProcess } from '../FakeProcess';
 
 const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)\b/i;
 const QUERY_PATTERN = /^\s*(SELECT|PRAGMA)\b/i;
-const DAMAGED_FILE = new Uint8Array(4_096).fill(0xff);
+const DAMAGED_BYTE = 0xff;
+const DAMAGED_FILE = new Uint8Array(4_096).fill(DAMAGED_BYTE);
 
 /** Real SQLite in memory. */
 export class FakeDatabase implements Database {
@@ -70,7 +71,7 @@ export class FakeDatabase implements Database {
   }
 
   private saveFile(): void {
-    if (!this.sqlite || this.file === DAMAGED_FILE) return;
+    if (!this.sqlite || this.file?.[0] === DAMAGED_BYTE) return;
     // Discards an unfinished transaction, as a crash does. The savepoint makes ROLLBACK valid without one.
     this.sqlite.run('SAVEPOINT unfinished; ROLLBACK');
     this.file = this.sqlite.export();
