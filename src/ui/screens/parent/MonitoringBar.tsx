@@ -15,7 +15,7 @@ import { layoutStyles } from '../../theme/layoutStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
 import { getCameraStatusText } from './cameraStatusText';
-import { getMonitoringBarText } from './getMonitoringBarText';
+import { describeCameras, getMonitoringBarText } from './getMonitoringBarText';
 import { SoundMeter } from './sound/SoundMeter';
 import { summarizeMonitoring, type MonitoringSummary } from './summarizeMonitoring';
 import { useMonitoredCameras, type MonitoredCamera } from './useMonitoredCameras';
@@ -91,11 +91,11 @@ function SummaryText({ summary }: { summary: MonitoringSummary }): ReactElement 
 
 function MutedNote({ cameras }: { cameras: MonitoredCamera[] }): ReactElement | null {
   const { t } = useTranslation();
-  const mutedCount = cameras.filter(({ isMuted }) => isMuted).length;
-  if (mutedCount === 0) return null;
+  const mutedCameras = cameras.filter(({ isMuted }) => isMuted);
+  if (mutedCameras.length === 0) return null;
   return (
     <AppText variant="caption" color="accent">
-      {mutedCount === cameras.length ? t('status.muted') : t('status.bar.mutedCount', { count: mutedCount })}
+      {mutedCameras.length === cameras.length ? t('status.muted') : describeCameras(t, 'muted', mutedCameras)}
     </AppText>
   );
 }

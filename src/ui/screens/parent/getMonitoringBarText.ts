@@ -3,9 +3,10 @@ import { getCameraStatusText } from './cameraStatusText';
 import type { MonitoringSummary } from './summarizeMonitoring';
 import type { MonitoredCamera } from './useMonitoredCameras';
 
-type TitleKey = 'fault' | 'sound' | 'connecting' | 'listening' | 'monitoring';
+type PhraseKey = 'fault' | 'sound' | 'connecting' | 'listening' | 'monitoring' | 'muted';
 
-function getTitle(t: TFunction, key: TitleKey, cameras: readonly MonitoredCamera[]): string {
+/** Names a single camera, and counts several. */
+export function describeCameras(t: TFunction, key: PhraseKey, cameras: readonly MonitoredCamera[]): string {
   const [camera] = cameras;
   return camera && cameras.length === 1
     ? t(`status.bar.${key}.named`, { name: camera.name })
@@ -17,28 +18,27 @@ export function getMonitoringBarText(
   { condition, cameras }: MonitoringSummary,
   formatTimeSince: (timestampMs: number) => string,
 ): { title: string; detail: string } {
-  const changeTimes = cameras.map(({ sound }) => sound.changedAt);
   const liveKey = cameras.some(({ isMuted }) => isMuted) ? 'monitoring' : 'listening';
   switch (condition) {
     case 'fault':
       return {
-        title: getTitle(t, condition, cameras),
+        title: describeCameras(t, condition, cameras),
         detail: getCameraStatusText(t, cameras[0].link).title,
       };
     case 'sound':
       return {
-        title: getTitle(t, condition, cameras),
-        detail: t('status.bar.soundFor', { duration: formatTimeSince(Math.min(...changeTimes)) }),
+        title: describeCameras(t, condition, cameras),
+        detail: t('status.bar.rightNow'),
       };
     case 'connecting':
-      return { title: getTitle(t, condition, cameras), detail: t('status.bar.notHeardYet') };
+      return { title: describeCameras(t, condition, cameras), detail: t('status.bar.notHeardYet') };
     case 'unknown':
-      return { title: getTitle(t, liveKey, cameras), detail: t('status.bar.levelUnknown') };
+      return { title: describeCameras(t, liveKey, cameras), detail: t('status.bar.levelUnknown') };
     case 'quiet':
       return {
-        title: getTitle(t, liveKey, cameras),
+        title: describeCameras(t, liveKey, cameras),
         detail: t(cameras.length === 1 ? 'status.bar.quietFor' : 'status.bar.allQuietFor', {
-          duration: formatTimeSince(Math.max(...changeTimes)),
+          duration: formatTimeSince(Math.max(...cameras.map(({ sound }) => sound.changedAt))),
         }),
       };
   }

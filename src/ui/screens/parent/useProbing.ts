@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { PresenceService } from '../../../core/parent/discovery/PresenceService';
+import type { PresenceService } from '../../../core/parent/discovery/PresenceService';
 import { useParentServices } from '../../contexts';
 
 /** Probes the Baby Devices while the calling screen is focused. */

@@ -23,10 +23,11 @@ const BADGES: Record<ActivityEntry['type'], { icon: LucideIcon; tone: Tone }> = 
 
 export function ActivityEntries({ entries }: { entries: ActivityEntry[] }): ReactElement {
   const { t } = useTranslation();
+  const { isCompactHeight } = useLayout();
   if (entries.length === 0) {
     return (
       <MessageState
-        illustration={<MoonIllustration width={180} />}
+        illustration={!isCompactHeight && <MoonIllustration width={180} />}
         title={t('activity.empty.title')}
         message={t('activity.empty.message')}
       />

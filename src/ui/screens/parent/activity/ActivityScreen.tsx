@@ -2,7 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CameraMonitor } from '../../../../core/parent/monitor/CameraMonitor';
+import type { CameraMonitor } from '../../../../core/parent/monitor/CameraMonitor';
 import { AppText } from '../../../components/AppText';
 import { Header } from '../../../components/Header';
 import { MessageState } from '../../../components/MessageState';

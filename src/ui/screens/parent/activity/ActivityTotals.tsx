@@ -13,8 +13,10 @@ export function ActivityTotals({ summary }: { summary: ActivitySummary }): React
   return (
     <View style={styles.totals}>
       <TotalCard label={t('activity.longestQuiet')} value={formatDuration(summary.longestQuietMs)} />
-      <TotalCard label={t('activity.sounds')} value={String(summary.soundCount)} />
-      <TotalCard label={t('activity.gap.title')} value={formatDuration(summary.totalGapMs)} />
+      <View style={[styles.totals, styles.pair]}>
+        <TotalCard label={t('activity.sounds')} value={String(summary.soundCount)} />
+        <TotalCard label={t('activity.gap.title')} value={formatDuration(summary.totalGapMs)} />
+      </View>
     </View>
   );
 }
@@ -32,5 +34,7 @@ function TotalCard({ label, value }: { label: string; value: string }): ReactEle
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Wraps as one, so that no card is left alone on the second line.
+  pair: { flexGrow: 2, maxWidth: '100%' },
   card: { flexGrow: 1, gap: 0, maxWidth: '100%', paddingVertical: spacing.md },
 });

@@ -5,7 +5,7 @@ import { useLayout } from '../../../theme/useLayout';
 
 interface InstructionLayoutProps {
   instruction: ReactNode;
-  /** Follows the input. On a short screen, where it would be out of view, it replaces the instruction. */
+  /** Follows the input. Where it would be out of view there, it replaces the instruction. */
   error?: ReactElement | null;
   hint?: ReactNode;
   children: ReactNode;
@@ -18,15 +18,14 @@ export function InstructionLayout({
   hint,
   children,
 }: InstructionLayoutProps): ReactElement {
-  const { isCompactHeight, isPhoneLandscape } = useLayout();
+  const { isCompactHeight, isLargeText, isPhoneLandscape } = useLayout();
+  const isCompact = isCompactHeight || isLargeText;
   return (
-    <View style={[styles.layout, !isCompactHeight && styles.spacious, isPhoneLandscape && styles.row]}>
-      <View style={isPhoneLandscape && styles.narrowColumn}>
-        {isCompactHeight && error ? error : instruction}
-      </View>
+    <View style={[styles.layout, !isCompact && styles.spacious, isPhoneLandscape && styles.row]}>
+      <View style={isPhoneLandscape && styles.narrowColumn}>{isCompact && error ? error : instruction}</View>
       <View style={[styles.input, isPhoneLandscape && styles.wideColumn]}>
         {children}
-        {!isCompactHeight && error}
+        {!isCompact && error}
         {hint}
       </View>
     </View>

@@ -31,7 +31,7 @@ export function NamingStep({ cameraId, onDone }: NamingStepProps): ReactElement 
   }
 
   return (
-    <Screen>
+    <Screen contentStyle={styles.content}>
       {!isCompactHeight && (
         <View style={styles.badge}>
           <IconBadge icon={Check} tone="success" size="xl" />
@@ -46,4 +46,7 @@ export function NamingStep({ cameraId, onDone }: NamingStepProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ badge: { alignItems: 'center', paddingTop: spacing.xxl } });
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.screen },
+  badge: { alignItems: 'center', paddingTop: spacing.screen },
+});

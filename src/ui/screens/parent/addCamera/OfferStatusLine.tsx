@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { PresenceLine } from '../PresenceLine';
-import { SameWifiHint } from './SameWifiHint';
+import { SameWifiHint } from '../SameWifiHint';
 import { useNearbyDevices } from './useNearbyDevices';
 import { useSearchTimeout } from './useSearchTimeout';
 

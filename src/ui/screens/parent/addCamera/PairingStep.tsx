@@ -14,11 +14,11 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAppServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
 import { useLayout } from '../../../theme/useLayout';
+import { SameWifiHint } from '../SameWifiHint';
 import { useProbing } from '../useProbing';
 import { NearbyTab } from './NearbyTab';
 import { PinTab } from './PinTab';
 import { QrTab } from './QrTab';
-import { SameWifiHint } from './SameWifiHint';
 import type { PairingSuccess } from './usePairingRun';
 
 const METHODS = ['nearby', 'pin', 'qr'] as const;
@@ -69,8 +69,13 @@ export function PairingStep({ title, onPaired }: PairingStepProps): ReactElement
       style={hasTabsInHeader && styles.headerTabs}
     />
   );
+  const header = hasTabsInHeader ? (
+    <Header onBack={goBack} trailing={tabs} />
+  ) : (
+    <Header title={title} onBack={goBack} />
+  );
   return (
-    <Screen header={<Header title={title} onBack={goBack} trailing={hasTabsInHeader && tabs} />}>
+    <Screen header={header}>
       {!hasTabsInHeader && tabs}
       {renderTab()}
     </Screen>

@@ -4,6 +4,7 @@ import { parsePin, PIN_LENGTH } from '../../../../core/models/pin';
 import type { DiscoveredDevice } from '../../../../core/parent/discovery/DiscoveryService';
 import { PinInput } from '../../../components/PinInput';
 import { useParentServices } from '../../../contexts';
+import { SameWifiHint } from '../SameWifiHint';
 import { FailureCard } from './FailureCard';
 import { Instruction } from './Instruction';
 import { InstructionLayout } from './InstructionLayout';
@@ -11,7 +12,6 @@ import { isTransientFailure } from './isTransientFailure';
 import { OfferPicker } from './OfferPicker';
 import { OfferStatusLine } from './OfferStatusLine';
 import { ProgressLine } from './ProgressLine';
-import { SameWifiHint } from './SameWifiHint';
 import { usePairingRun, type PairingSuccess } from './usePairingRun';
 
 interface PinTabProps {

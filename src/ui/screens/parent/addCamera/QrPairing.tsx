@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParentServices, usePlatformViews } from '../../../contexts';
+import { SameWifiHint } from '../SameWifiHint';
 import { FailureCard } from './FailureCard';
 import { Instruction } from './Instruction';
 import { InstructionLayout } from './InstructionLayout';
 import { ProgressLine } from './ProgressLine';
-import { SameWifiHint } from './SameWifiHint';
 import { usePairingRun, type PairingSuccess } from './usePairingRun';
 import { Viewfinder } from './Viewfinder';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { Button } from '../../../components/Button';
-import { useParentServices } from '../../../contexts';
+import { useAppServices, useParentServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
@@ -21,15 +21,22 @@ export function CameraListFooter({ hasCameras, hasMonitoringBar }: CameraListFoo
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const { isOnWifi } = useSnapshot(useAppServices().network.state);
   const { isPhoneLandscape } = useLayout();
   if (!hasCameras) {
     return <Button label={t('cameras.add')} icon={Plus} onPress={() => navigation.navigate('AddCamera')} />;
   }
 
+  const isMonitoring = monitors.length > 0;
   const monitorButton = (
-    <Button label={t('cameras.list.monitor')} icon={LayoutGrid} onPress={() => navigation.navigate('Grid')} />
+    <Button
+      label={t('cameras.list.monitor')}
+      icon={LayoutGrid}
+      disabled={!isOnWifi && !isMonitoring}
+      onPress={() => navigation.navigate('Grid')}
+    />
   );
-  if (!hasMonitoringBar || monitors.length === 0) return monitorButton;
+  if (!hasMonitoringBar || !isMonitoring) return monitorButton;
   return (
     <View style={isPhoneLandscape ? layoutStyles.row : styles.column}>
       <View style={isPhoneLandscape && layoutStyles.fill}>

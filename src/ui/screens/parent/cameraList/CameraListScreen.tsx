@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -7,6 +8,7 @@ import { NightCheckBanner } from '../../../shared/NightCheckBanner';
 import { NoWifiBanner } from '../../../shared/NoWifiBanner';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { LiveBanners } from '../live/LiveBanners';
 import { MonitoringBar } from '../MonitoringBar';
 import { useProbing } from '../useProbing';
 import { CameraListFooter } from './CameraListFooter';
@@ -14,6 +16,7 @@ import { CameraListHeader } from './CameraListHeader';
 import { CameraMenu } from './CameraMenu';
 import { CameraRow } from './CameraRow';
 import { EmptyCameraList } from './EmptyCameraList';
+import { NoCameraReachedHint } from './NoCameraReachedHint';
 
 export function CameraListScreen(): ReactElement {
   const { devices } = useSnapshot(useParentServices().cameras.state);
@@ -32,13 +35,22 @@ export function CameraListScreen(): ReactElement {
     >
       {isLargeText && <MonitoringBar />}
       <NoWifiBanner />
+      <ListeningBanners />
       {devices.map((camera) => (
         <CameraRow key={camera.id} camera={camera} onOpenMenu={() => setMenuCameraId(camera.id)} />
       ))}
+      {hasCameras && <NoCameraReachedHint />}
       {hasCameras ? <NightCheckBanner /> : <EmptyCameraList />}
       {menuCamera && <CameraMenu camera={menuCamera} onClose={() => setMenuCameraId(null)} />}
     </Screen>
   );
+}
+
+/** Warnings matter as much while listening as while watching. A live view on top shows them itself. */
+function ListeningBanners(): ReactElement | null {
+  const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const isFocused = useIsFocused();
+  return isFocused && monitors.length > 0 ? <LiveBanners hasNightCheck={false} /> : null;
 }
 
 const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Snapshot } from 'valtio';
+import { useSnapshot, type Snapshot } from 'valtio';
 import type { PairedCamera } from '../../../../core/models/records';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
@@ -28,6 +28,7 @@ export function CameraMenu({ camera, onClose }: CameraMenuProps): ReactElement {
   const navigation = useStackNavigation();
   const { cameras, monitoring } = useParentServices();
   const isMonitored = useMonitorState(camera.id) !== undefined;
+  const needsPairing = useSnapshot(cameras.state).idsWithoutSecret.includes(camera.id);
   const [step, setStep] = useState<'actions' | 'swap' | 'rename' | 'delete'>('actions');
 
   function startListening(): void {
@@ -64,6 +65,7 @@ export function CameraMenu({ camera, onClose }: CameraMenuProps): ReactElement {
                 label={t('cameras.menu.listen')}
                 description={t('cameras.menu.listenDescription')}
                 trailing={null}
+                disabled={needsPairing}
                 onPress={startListening}
               />
             )}

@@ -15,7 +15,8 @@ import { Screen } from '../../../components/Screen';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAppServices } from '../../../contexts';
 import type { ScreenProps } from '../../../navigation/Stack';
-import { colors, gradients } from '../../../theme/colors';
+import { gradients } from '../../../theme/colors';
+import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { PlanComparison } from './PlanComparison';
@@ -24,9 +25,12 @@ import { PurchaseButtons } from './PurchaseButtons';
 export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactElement {
   const { t } = useTranslation();
   const { premium: isOwned } = useSnapshot(useAppServices().profile.state);
+  const { isPhoneLandscape, isLargeText } = useLayout();
+  const hasTwoColumns = isPhoneLandscape && !isLargeText;
   const closeScreen = (): void => navigation.goBack();
   return (
     <Screen
+      contentStyle={hasTwoColumns && layoutStyles.row}
       background={<LinearGradient colors={gradients.premium} style={styles.gradient} />}
       header={<Header leading={<IconButton icon={X} label={t('common.close')} onPress={closeScreen} />} />}
       footer={
@@ -37,8 +41,12 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactElem
         )
       }
     >
-      <PremiumHeading isOwned={isOwned} />
-      <PlanComparison />
+      <View style={hasTwoColumns && layoutStyles.fill}>
+        <PremiumHeading isOwned={isOwned} />
+      </View>
+      <View style={hasTwoColumns && styles.wideColumn}>
+        <PlanComparison />
+      </View>
     </Screen>
   );
 }
@@ -64,5 +72,6 @@ function PremiumHeading({ isOwned }: { isOwned: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   gradient: { height: '50%' },
+  wideColumn: { flex: 2 },
   heading: { alignItems: 'center', gap: spacing.sm },
 });

@@ -3,13 +3,13 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { useStackNavigation } from '../../../navigation/Stack';
-import { layoutStyles } from '../../../theme/layoutStyles';
-import { iconSizes } from '../../../theme/metrics';
-import { useLayout } from '../../../theme/useLayout';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useStackNavigation } from '../../navigation/Stack';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { iconSizes } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 
 export function SameWifiHint(): ReactElement {
   const { t } = useTranslation();
