@@ -21,14 +21,19 @@ interface BannerProps {
 
 /** Opaque, so that it is legible over video. The action wraps beneath the text when the row is too narrow. */
 export function Banner({ icon, title, message, tone = 'accent', action }: BannerProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { isCompactWidth, isLargeText } = useLayout();
   useAnnouncement(title);
   return (
     <View style={styles.banner}>
       <View
         accessible
         role="alert"
-        style={[layoutStyles.row, styles.content, isLargeText && styles.fullWidth]}
+        style={[
+          layoutStyles.row,
+          styles.content,
+          isCompactWidth && message === undefined && styles.narrow,
+          isLargeText && styles.fullWidth,
+        ]}
       >
         <IconBadge icon={icon} tone={tone} size="sm" />
         <View style={layoutStyles.fill}>
@@ -58,5 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingVertical: spacing.xs },
+  narrow: { flexBasis: 128 },
   fullWidth: { flexBasis: '100%' },
 });

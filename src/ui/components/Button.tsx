@@ -17,6 +17,7 @@ const VARIANT_COLORS = {
   plain: { fill: 'transparent', content: 'textPrimary' },
   surface: { fill: 'surface', content: 'textPrimary' },
   scrim: { fill: 'scrim', content: 'textPrimary' },
+  night: { fill: 'nightSurface', content: 'nightAccent' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {

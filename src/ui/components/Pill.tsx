@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
-  compact: { gap: spacing.xs, minHeight: 24, paddingHorizontal: spacing.sm },
+  compact: { gap: spacing.xs, minHeight: 24, paddingHorizontal: 6 },
 });

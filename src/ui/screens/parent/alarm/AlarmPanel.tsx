@@ -6,6 +6,7 @@ import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
 import { colors, gradients } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { PANEL_SAFE_EDGES, type PanelPlacement } from '../live/panelPlacement';
 import { UnlockControl } from '../lock/UnlockControl';
 import { RingingAlarms } from './RingingAlarms';
@@ -19,8 +20,16 @@ interface AlarmPanelProps {
 /** On a locked view the unlock control takes the place of the buttons. */
 export function AlarmPanel({ placement, isRinging }: AlarmPanelProps): ReactElement {
   const { isLocked, isNightMode } = useSnapshot(useParentServices().liveView.state);
+  const { isLargeText } = useLayout();
   return (
-    <View testID="alarm-panel" style={[styles[placement], isNightMode && styles.night]}>
+    <View
+      testID="alarm-panel"
+      style={[
+        styles[placement],
+        placement === 'bottom' && isLargeText && styles.tall,
+        isNightMode && styles.night,
+      ]}
+    >
       <LinearGradient
         colors={gradients.alarm}
         style={[styles.flexible, placement === 'bottom' && styles.rounded]}
@@ -40,6 +49,7 @@ export function AlarmPanel({ placement, isRinging }: AlarmPanelProps): ReactElem
 
 const styles = StyleSheet.create({
   bottom: { maxHeight: '52%' },
+  tall: { maxHeight: '66%' },
   right: { width: '46%', maxWidth: 420 },
   night: { backgroundColor: colors.black },
   flexible: { flexGrow: 1, flexShrink: 1 },

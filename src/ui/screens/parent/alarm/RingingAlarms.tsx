@@ -14,6 +14,9 @@ import { useLayout } from '../../../theme/useLayout';
 import { StopCameraButton } from './StopCameraButton';
 import { useAlarms } from './useAlarms';
 
+/** Keeps the whole camera name above the buttons. */
+const MAX_TITLE_SCALE = 1.4;
+
 export function RingingAlarms({ hasButtons }: { hasButtons: boolean }): ReactElement {
   const { t } = useTranslation();
   const { monitoring } = useParentServices();
@@ -38,7 +41,11 @@ export function RingingAlarms({ hasButtons }: { hasButtons: boolean }): ReactEle
       >
         <View accessible role="alert" style={layoutStyles.row}>
           {!isLargeText && <AlarmIcon />}
-          <AppText variant={isCompactHeight ? 'headline' : 'title'} style={layoutStyles.fill}>
+          <AppText
+            variant={isCompactHeight ? 'headline' : 'title'}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={layoutStyles.fill}
+          >
             {title}
           </AppText>
         </View>
@@ -74,7 +81,7 @@ function AlarmIcon(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,

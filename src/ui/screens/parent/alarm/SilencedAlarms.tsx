@@ -19,7 +19,7 @@ const MAX_HEIGHT_FRACTION = 0.25;
 export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
-  const { height, isLargeText } = useLayout();
+  const { height, isCompactWidth, isLargeText } = useLayout();
   const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const { alarms } = useAlarms();
   return (
@@ -31,7 +31,7 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
     >
       {alarms.map((alarm) => (
         <View key={alarm.cameraId} style={layoutStyles.row}>
-          {!isLargeText && <IconBadge icon={BellOff} tone="danger" size="sm" />}
+          {!isLargeText && !isCompactWidth && <IconBadge icon={BellOff} tone="danger" size="sm" />}
           <View accessible style={layoutStyles.fill}>
             <AppText variant="control">{t('alarm.title', { name: alarm.cameraName })}</AppText>
             <AppText variant="detail" color="textSecondary">

@@ -48,5 +48,5 @@ export function CameraTile(props: CameraTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.sm },
-  smallContent: { padding: spacing.xs },
+  smallContent: { paddingHorizontal: spacing.xxs, paddingVertical: spacing.xs },
 });

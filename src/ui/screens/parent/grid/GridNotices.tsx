@@ -4,6 +4,7 @@ import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 import { useAlarmStatus } from '../alarm/useAlarmStatus';
 import { LiveBanners } from '../live/LiveBanners';
 import { MonitoringBar } from '../MonitoringBar';
@@ -11,6 +12,7 @@ import { MonitoringBar } from '../MonitoringBar';
 /** The banners and the cameras without a tile. While an alarm rings, the tiles need their space. */
 export function GridNotices(): ReactElement | null {
   const { slots } = useSnapshot(useParentServices().grid.state);
+  const { isLandscape } = useLayout();
   const alarmStatus = useAlarmStatus();
   const [hasContent, setHasContent] = useState(false);
   if (alarmStatus === 'ringing') return null;
@@ -19,7 +21,7 @@ export function GridNotices(): ReactElement | null {
       alwaysBounceVertical={false}
       indicatorStyle="white"
       onContentSizeChange={(_width, height) => setHasContent(height > 0)}
-      style={[styles.notices, hasContent && styles.separated]}
+      style={[styles.notices, hasContent && (isLandscape ? styles.aboveEdge : styles.aboveToolbar)]}
       contentContainerStyle={[layoutStyles.column, styles.content]}
     >
       <MonitoringBar excludedCameraIds={slots.filter((cameraId) => cameraId !== null)} />
@@ -30,6 +32,7 @@ export function GridNotices(): ReactElement | null {
 
 const styles = StyleSheet.create({
   notices: { flexGrow: 0, maxHeight: '34%' },
-  separated: { marginTop: spacing.sm },
+  aboveToolbar: { marginTop: spacing.sm },
+  aboveEdge: { marginVertical: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { useStackNavigation } from '../../../navigation/Stack';
@@ -25,7 +25,7 @@ export function GridSidebar({ onStop }: { onStop: () => void }): ReactElement {
       <IconButton icon={LayoutGrid} label={t('monitor.grid.layout')} onPress={() => setSheetOpen(true)} />
       <NightAndLockActions variant="surface" />
       <View style={layoutStyles.fill} />
-      <IconButton icon={CircleStop} label={t('common.stop')} onPress={onStop} />
+      <Button isCompact variant="surface" label={t('common.stop')} onPress={onStop} />
       {isSheetOpen && (
         <Sheet title={t('monitor.grid.layout')} onClose={closeSheet}>
           <LayoutPicker variant="inset" onSelect={closeSheet} />
@@ -37,5 +37,5 @@ export function GridSidebar({ onStop }: { onStop: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   sidebar: { flexGrow: 0 },
-  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm },
+  content: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Spinner } from '../../../components/Spinner';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
 import { CoverText } from './CoverText';
 import { getCoverLayout } from './getCoverLayout';
 import { isPictureCovered, type PictureState } from './getPictureState';
 import { useMeasuredSize } from './useMeasuredSize';
+import { WaitingIndicator } from './WaitingIndicator';
 
 interface PictureMessageProps {
   cameraId: string;
@@ -21,7 +21,7 @@ export function PictureMessage({ cameraId, state, actions }: PictureMessageProps
   const layout = getCoverLayout(size ?? window, window.fontScale);
   return (
     <View onLayout={handleLayout} style={[layoutStyles.center, styles.message]}>
-      {state === 'waiting' && <Spinner />}
+      {state === 'waiting' && <WaitingIndicator cameraId={cameraId} hasDescription={layout.hasDescription} />}
       {isPictureCovered(state) && (
         <>
           <CoverText cameraId={cameraId} state={state} layout={layout} />
@@ -33,5 +33,5 @@ export function PictureMessage({ cameraId, state, actions }: PictureMessageProps
 }
 
 const styles = StyleSheet.create({
-  message: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  message: { flex: 1, gap: spacing.md, pointerEvents: 'box-none' },
 });

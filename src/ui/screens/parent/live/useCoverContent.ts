@@ -9,7 +9,8 @@ import { getCameraStatusText } from '../cameraStatusText';
 import { useMonitorState } from '../useMonitorState';
 import type { PictureState } from './getPictureState';
 
-const REFRESH_INTERVAL_MS = 1_000;
+const COUNTER_INTERVAL_MS = 1_000;
+const IDLE_INTERVAL_MS = 60_000;
 
 /** Describes a `state` in which the picture is covered. */
 export function useCoverContent(
@@ -18,8 +19,10 @@ export function useCoverContent(
 ): ReturnType<typeof getCameraStatusText> {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
   const link = useMonitorState(cameraId)?.link;
+  const currentTime = useCurrentTime(
+    link?.status === 'reconnecting' ? COUNTER_INTERVAL_MS : IDLE_INTERVAL_MS,
+  );
 
   if (state === 'overLimit') {
     const description = t('monitor.picture.overLimit', { count: FREE_LIMITS.maxLiveCameras });

@@ -3,19 +3,20 @@ import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { StatusDot } from '../../../components/StatusDot';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
 import { getCameraStatusText } from '../cameraStatusText';
-import { useMutedLabel } from '../sound/useMutedLabel';
 import { SoundMeter } from '../sound/SoundMeter';
+import { useMutedLabel } from '../sound/useMutedLabel';
 import type { MonitoredCamera } from '../useMonitoredCameras';
 import { useMonitorState } from '../useMonitorState';
 import { NightLabel } from './NightLabel';
 
+const WIDTH = 264;
 const METER_BAR_COUNT = 36;
 
 const TITLE_COLORS = {
@@ -33,12 +34,13 @@ export function NightCamera({
   isCompact: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const mutedLabel = useMutedLabel(camera.id);
   const isLive = camera.link.status === 'live';
   const condition = isLive ? camera.sound.status : 'notHeard';
   const statusText = getCameraStatusText(t, camera.link);
   return (
-    <View accessible style={[styles.camera, !isCompact && styles.spacious]}>
+    <View accessible style={[styles.camera, { width: WIDTH * fontScale }, !isCompact && styles.spacious]}>
       <AppText color={TITLE_COLORS[condition]} align="center">
         {t(`night.camera.${condition}`, { name: camera.name })}
       </AppText>
@@ -72,7 +74,7 @@ function NightBattery({ cameraId }: { cameraId: string }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  camera: { width: 256, maxWidth: '100%', gap: spacing.xs },
+  camera: { maxWidth: '100%', gap: spacing.xs },
   spacious: { gap: spacing.xl },
   details: {
     flexDirection: 'row',

@@ -35,7 +35,7 @@ export function NightFooter({ hasHint }: { hasHint: boolean }): ReactElement | n
         {snoozeOffer && (
           <Button
             isCompact
-            variant="scrim"
+            variant="night"
             label={t('monitor.sound.snooze')}
             onPress={snoozeOffer.snoozeCameras}
           />

@@ -21,14 +21,15 @@ import { sortByUrgency } from './sortByUrgency';
 export function NightLayer(): ReactElement {
   const { liveView, monitoring } = useParentServices();
   const { isLocked } = useSnapshot(liveView.state);
-  const { isLandscape, isCompactHeight } = useLayout();
+  const { isLandscape, isCompactHeight, isLargeText } = useLayout();
   const isRinging = useAlarmStatus() === 'ringing';
   const cameras = sortByUrgency(useMonitoredCameras());
   const videoCameraIds = useSnapshot(monitoring.state)
     .monitors.filter(({ video }) => video.status !== 'off')
     .map(({ cameraId }) => cameraId);
   const hasPictures = videoCameraIds.length > 0;
-  const isSpaceLimited = hasPictures || isRinging;
+  const isSpaceLimited = hasPictures || isRinging || (isCompactHeight && isLargeText);
+  const maxCamerasWithLargeClock = isCompactHeight ? 2 : 4;
   useAndroidBack(() => liveView.setNightMode(false), !isLocked);
 
   return (
@@ -43,7 +44,7 @@ export function NightLayer(): ReactElement {
             onPress={() => liveView.startNightPreview()}
             style={styles.status}
           >
-            <NightClock isCompact={isSpaceLimited || (isCompactHeight && cameras.length > 1)} />
+            <NightClock isCompact={isSpaceLimited || cameras.length > maxCamerasWithLargeClock} />
             <NightWarnings />
             <View style={styles.cameras}>
               {cameras.map((camera) => (
@@ -73,5 +74,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  cameras: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xl },
+  cameras: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.lg,
+    columnGap: spacing.xxl,
+  },
 });

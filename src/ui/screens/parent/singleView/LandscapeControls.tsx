@@ -2,12 +2,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../theme/metrics';
 import { pictureStyles } from '../live/pictureStyles';
+import { ViewAction } from '../live/ViewAction';
 import { CameraActions } from './CameraActions';
 import { FadingView } from './FadingView';
 import { RemoteLensSelector, RemoteZoomQualityCard } from './RemoteControls';
+
+const CONTROLS_WIDTH = 318;
 
 interface LandscapeControlsProps {
   cameraId: string;
@@ -35,11 +37,12 @@ export function LandscapeControls({
         </View>
       )}
       <View style={styles.actions}>
-        <IconButton
+        <ViewAction
           variant="scrim"
           icon={SlidersHorizontal}
           label={t('monitor.controls.adjust')}
-          isChecked={isAdjusting}
+          isActive={isAdjusting}
+          aria-expanded={isAdjusting}
           onPress={() => onAdjustingChange(!isAdjusting)}
         />
         <CameraActions cameraId={cameraId} variant="scrim" />
@@ -47,8 +50,6 @@ export function LandscapeControls({
     </FadingView>
   );
 }
-
-const CONTROLS_WIDTH = 304;
 
 const styles = StyleSheet.create({
   settings: { width: CONTROLS_WIDTH, gap: spacing.sm, paddingBottom: spacing.sm },

@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Pill } from '../../../components/Pill';
+import { Touchable } from '../../../components/Touchable';
 import { useStackNavigation } from '../../../navigation/Stack';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { BatteryPill } from '../BatteryPill';
+import { isPictureCovered } from '../live/getPictureState';
 import { pictureStyles } from '../live/pictureStyles';
 import { StatusPill } from '../live/StatusPill';
 import { useHasControls } from '../live/useHasControls';
+import { usePictureState } from '../live/usePictureState';
 import { MutedPill } from '../sound/MutedPill';
 import { SoundMeter } from '../sound/SoundMeter';
 import { SoundPill } from '../sound/SoundPill';
+import { useMonitorState } from '../useMonitorState';
 import { FadingView } from './FadingView';
 import type { SingleViewProps } from './SingleViewProps';
 import { ViewControls } from './ViewControls';
@@ -29,6 +33,8 @@ export function LandscapeHeader({
   const navigation = useStackNavigation();
   const { isLargeText } = useLayout();
   const hasControls = useHasControls();
+  const isCovered = isPictureCovered(usePictureState(cameraId));
+  const isLive = useMonitorState(cameraId)?.link.status === 'live';
   return (
     <View style={styles.header}>
       {hasControls && (
@@ -41,19 +47,27 @@ export function LandscapeHeader({
           />
         </FadingView>
       )}
-      <View style={[pictureStyles.pills, styles.status]}>
+      <View style={styles.status}>
         <Pill role="heading" variant="scrim" label={cameraName} numberOfLines={1} isCompact={isLargeText} />
         <StatusPill cameraId={cameraId} isCompact={isLargeText} />
-        <SoundPill cameraId={cameraId} isCompact={isLargeText}>
-          <SoundMeter cameraId={cameraId} barCount={8} height={16} />
-        </SoundPill>
+        {isLive && (
+          <Touchable
+            accessibilityHint={t('monitor.sound.openActivity')}
+            onPress={() => navigation.navigate('Activity', { cameraId })}
+            style={styles.soundButton}
+          >
+            <SoundPill cameraId={cameraId} isCompact={isLargeText}>
+              <SoundMeter cameraId={cameraId} barCount={8} height={16} />
+            </SoundPill>
+          </Touchable>
+        )}
         <MutedPill cameraId={cameraId} isCompact={isLargeText} />
         <BatteryPill cameraId={cameraId} variant="scrim" />
       </View>
       {hasControls && (
         <FadingView isVisible={areControlsVisible}>
           <View style={pictureStyles.buttonGroup}>
-            <ViewControls cameraId={cameraId} />
+            {!isCovered && <ViewControls cameraId={cameraId} />}
             <Button isCompact variant="scrim" label={t('common.stop')} onPress={onStop} />
           </View>
         </FadingView>
@@ -64,5 +78,16 @@ export function LandscapeHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
-  status: { flex: 1, alignContent: 'center', minHeight: sizes.minTouchTarget },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.minTouchTarget,
+    pointerEvents: 'box-none',
+  },
+  // The touch target is taller than its pill, and must not make the row taller.
+  soundButton: { justifyContent: 'center', marginVertical: -spacing.sm },
 });

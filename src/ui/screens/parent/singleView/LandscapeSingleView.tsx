@@ -29,7 +29,7 @@ export function LandscapeSingleView(props: SingleViewProps): ReactElement {
   const areControlsVisible = hasControls && visibility.isVisible;
   const showLabel = t('monitor.controls.show');
   return (
-    <View style={layoutStyles.fill} {...visibility.touchHandlers}>
+    <View style={layoutStyles.fill} onStartShouldSetResponderCapture={visibility.observeTouch}>
       <CameraPicture
         cameraId={cameraId}
         contentStyle={{

@@ -17,7 +17,6 @@ import { usePictureState } from '../live/usePictureState';
 import { MutedPill } from '../sound/MutedPill';
 import { SoundCard } from '../sound/SoundCard';
 import { CameraActions } from './CameraActions';
-import { CoverCard } from './CoverCard';
 import { RemoteLensSelector, RemoteZoomQualityCard } from './RemoteControls';
 import type { SingleViewProps } from './SingleViewProps';
 import { ViewControls } from './ViewControls';
@@ -27,6 +26,8 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
   const hasControls = useHasControls();
   const pictureState = usePictureState(cameraId);
   const isCovered = isPictureCovered(pictureState);
+  const pictureControls = hasControls && !isCovered && <PictureControls cameraId={cameraId} />;
+  const coverActions = hasControls && isCovered && <CoverActions cameraId={cameraId} />;
   return (
     <Screen layout="fill" header={<LiveHeader title={cameraName} onStop={onStop} />}>
       <View style={styles.picture}>
@@ -34,8 +35,8 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
           cameraId={cameraId}
           contentStyle={styles.pictureContent}
           header={<PictureStatus cameraId={cameraId} />}
-          footer={hasControls && !isCovered && <PictureControls cameraId={cameraId} />}
-          coverActions={hasControls && !isLargeText && <CoverActions cameraId={cameraId} />}
+          footer={!isLargeText && pictureControls}
+          coverActions={!isLargeText && coverActions}
         />
       </View>
       <ScrollView
@@ -44,9 +45,10 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
         style={styles.cards}
         contentContainerStyle={[layoutStyles.column, styles.cardsContent]}
       >
-        {hasControls && isCovered && isLargeText && <CoverCard cameraId={cameraId} state={pictureState} />}
+        {/* Large buttons would hide the picture. */}
+        {isLargeText && (coverActions || pictureControls)}
         <LiveBanners />
-        <SoundCard cameraId={cameraId} />
+        {(hasControls || pictureState !== 'fault') && <SoundCard cameraId={cameraId} />}
         {hasControls && <RemoteZoomQualityCard cameraId={cameraId} />}
       </ScrollView>
       {hasControls && (

@@ -12,7 +12,8 @@ import { useMonitorState } from '../useMonitorState';
 /** Talks while held. With a screen reader, one double tap starts and the next one stops. */
 export function TalkAction({ cameraId, variant }: CameraActionProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics, logger } = useAppServices().platform;
+  const { permissions, platform } = useAppServices();
+  const { haptics, logger } = platform;
   const talkback = useMonitor(cameraId)?.talkback;
   const state = useMonitorState(cameraId);
   const isTalking = state?.talkback.isTalking ?? false;
@@ -27,6 +28,11 @@ export function TalkAction({ cameraId, variant }: CameraActionProps): ReactEleme
     talkback?.stop();
   }
 
+  function showHoldHint(): void {
+    // Without the permission, the hint would replace the toast that explains the refusal.
+    if (permissions.state.statuses.microphone === 'granted') showToast('info', t('monitor.talk.hold'));
+  }
+
   return (
     <ViewAction
       variant={variant}
@@ -38,7 +44,7 @@ export function TalkAction({ cameraId, variant }: CameraActionProps): ReactEleme
       onPressOut={stopTalking}
       // With onLongPress set, onPress follows only a press that was too short to say anything.
       onLongPress={() => haptics.playFeedback('selection')}
-      onPress={() => showToast('info', t('monitor.talk.hold'))}
+      onPress={showHoldHint}
       {...getActivationProps(t('monitor.talk.toggle'), isTalking ? stopTalking : startTalking)}
     />
   );

@@ -1,4 +1,4 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import MirrorIcon from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -29,7 +29,7 @@ export function ViewControls({ cameraId }: { cameraId: string }): ReactElement |
       />
       <IconButton
         variant="scrim"
-        icon={FlipHorizontal2}
+        icon={MirrorIcon}
         label={t('monitor.controls.mirror')}
         isChecked={view.mirrored}
         onPress={() => cameras.updateView(cameraId, { mirrored: !view.mirrored })}

@@ -5,6 +5,8 @@ import { colors, type ColorName } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/metrics';
 
 const BAR_WIDTH = 4;
+/** Keeps a quiet room's bars taller than the dots of missing samples. */
+const MIN_LEVEL = 0.01;
 const OLDEST_BAR_OPACITY = 0.35;
 
 const VARIANT_COLORS = {
@@ -16,6 +18,11 @@ export interface MeterAppearance {
   barCount?: number;
   height?: number;
   variant?: keyof typeof VARIANT_COLORS;
+}
+
+/** The square root makes soft sounds visible. */
+function getBarHeight(level: number, maxHeight: number): number {
+  return Math.round(BAR_WIDTH + Math.sqrt(Math.max(level, MIN_LEVEL)) * (maxHeight - BAR_WIDTH));
 }
 
 /** One bar for each of the last `barCount` samples, the newest on the right. Adjacent text names the status. */
@@ -32,7 +39,7 @@ export function MeterBars({
         const sample = samples[samples.length - barCount + index];
         const sampleColor = sample?.isLoud ? loud : quiet;
         const barStyle = {
-          height: Math.round(BAR_WIDTH + (sample?.level ?? 0) * (height - BAR_WIDTH)),
+          height: sample ? getBarHeight(sample.level, height) : BAR_WIDTH,
           opacity: OLDEST_BAR_OPACITY + ((1 - OLDEST_BAR_OPACITY) * (index + 1)) / barCount,
           backgroundColor: colors[sample ? sampleColor : missing],
         };

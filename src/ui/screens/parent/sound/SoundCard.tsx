@@ -10,6 +10,8 @@ import type { ColorName } from '../../../theme/colors';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
+import { useHasControls } from '../live/useHasControls';
+import { useMonitor } from '../live/useMonitor';
 import { SoundMeter } from './SoundMeter';
 import { useSoundText, type SoundText } from './useSoundText';
 
@@ -26,11 +28,13 @@ export function SoundCard({ cameraId }: { cameraId: string }): ReactElement {
   const navigation = useStackNavigation();
   const { isCompactHeight } = useLayout();
   const { kind, title, detail } = useSoundText(cameraId);
+  const isMonitored = useMonitor(cameraId) !== undefined;
+  const canOpenActivity = useHasControls() && isMonitored;
   return (
     <Card
       testID="sound-card"
       accessibilityHint={t('monitor.sound.openActivity')}
-      onPress={() => navigation.navigate('Activity', { cameraId })}
+      onPress={canOpenActivity ? () => navigation.navigate('Activity', { cameraId }) : undefined}
       style={styles.card}
     >
       <View style={styles.heading}>
@@ -41,7 +45,7 @@ export function SoundCard({ cameraId }: { cameraId: string }): ReactElement {
           <AppText variant="detail" color="textSecondary" style={layoutStyles.shrink}>
             {detail}
           </AppText>
-          <Icon icon={ChevronRight} color="textSecondary" size={iconSizes.sm} />
+          {canOpenActivity && <Icon icon={ChevronRight} color="textSecondary" size={iconSizes.sm} />}
         </View>
       </View>
       <SoundMeter cameraId={cameraId} height={isCompactHeight ? 28 : 48} />

@@ -1,0 +1,39 @@
+import type { DeviceStatus } from '../../../../core/models/deviceStatus';
+import type { CameraStatus } from '../../../../core/parent/monitor/cameraStatus';
+import type { AudioOutput } from '../../../../core/platform/AudioSession';
+import { listDeviceWarnings } from './listDeviceWarnings';
+
+const HEALTHY_STATUS: DeviceStatus = {
+  batteryLevel: 0.8,
+  isCharging: false,
+  thermalState: 'nominal',
+  cameraState: 'active',
+  microphoneState: 'active',
+  nightLightLevel: 0,
+};
+const SPEAKER: AudioOutput = { volume: 1, alarmVolume: 1, route: 'speaker', deviceName: '' };
+
+function listWarnings(status: CameraStatus, changes: Partial<DeviceStatus>, output = SPEAKER) {
+  const link = { status, deviceStatus: { ...HEALTHY_STATUS, ...changes } };
+  return listDeviceWarnings({ battery: HEALTHY_STATUS, output, monitors: [{ cameraId: 'nursery', link }] });
+}
+
+test('lists nothing for two healthy phones', () => {
+  expect(listWarnings('live', {})).toEqual([]);
+});
+
+test('lists both the battery and the heat of one camera', () => {
+  const warnings = listWarnings('live', { batteryLevel: 0.2, thermalState: 'serious' });
+
+  expect(warnings.map(({ type }) => type)).toEqual(['lowBattery', 'overheating']);
+});
+
+test('lists a critical battery before headphones', () => {
+  const warnings = listWarnings('live', { batteryLevel: 0.05 }, { ...SPEAKER, route: 'headphones' });
+
+  expect(warnings.map(({ type }) => type)).toEqual(['lowBattery', 'externalOutput']);
+});
+
+test('ignores the last report of a camera that is not live', () => {
+  expect(listWarnings('offline', { batteryLevel: 0.05 })).toEqual([]);
+});

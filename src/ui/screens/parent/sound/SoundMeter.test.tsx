@@ -1,0 +1,75 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { advanceTime, createPairedDevices } from '../../../../../test/support/scenarios';
+import { setUpTestbed } from '../../../../../test/support/Testbed';
+import { createI18n } from '../../../../i18n/createI18n';
+import { AppServicesContext, ParentServicesContext, PlatformViewsContext } from '../../../contexts';
+import type { PlatformViews } from '../../../PlatformViews';
+import { GridScreen } from '../grid/GridScreen';
+import { ParentRoot } from '../ParentRoot';
+import { SingleViewScreen } from '../singleView/SingleViewScreen';
+import { SoundMeter } from './SoundMeter';
+
+const VIEWS: PlatformViews = { VideoView: ({ testID }) => <View testID={testID} />, QrScanner: () => null };
+
+const testbed = setUpTestbed();
+
+async function openLiveView(buttonNames: string[]) {
+  const { parentDevice } = await createPairedDevices(testbed);
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <PlatformViewsContext value={VIEWS}>
+        <AppServicesContext value={parentDevice.app}>
+          <ParentServicesContext value={parentDevice.parent}>
+            <ParentRoot />
+          </ParentServicesContext>
+        </AppServicesContext>
+      </PlatformViewsContext>
+    </I18nextProvider>,
+  );
+  for (const name of buttonNames) {
+    await act(() => advanceTime(0));
+    fireEvent.press(screen.getByRole('button', { name }));
+  }
+  await act(() => advanceTime(2_000));
+  return parentDevice;
+}
+
+/** Lists the elements that render in one second of levels. A render gives each element a new props object. */
+async function listRenderedElements(root: typeof screen.UNSAFE_root) {
+  const previousProps = new Set(root.findAll(() => true).map(({ props }) => props));
+  await act(() => advanceTime(1_000));
+  return root.findAll(({ props }) => !previousProps.has(props));
+}
+
+describe.each([
+  { viewName: 'the grid', screenType: GridScreen, buttonNames: ['Monitor'] },
+  { viewName: 'Single View', screenType: SingleViewScreen, buttonNames: ['Monitor', 'Open Nursery'] },
+])('in $viewName', ({ screenType, buttonNames }) => {
+  afterEach(() => screen.unmount());
+
+  test('sound levels render the meter, and neither the video nor the screen around it', async () => {
+    await openLiveView(buttonNames);
+
+    const renderedElements = await listRenderedElements(screen.UNSAFE_getByType(screenType));
+
+    const meterElements = screen
+      .UNSAFE_getAllByType(SoundMeter)
+      .flatMap((meter) => meter.findAll(() => true));
+    const otherElements = renderedElements.filter((element) => !meterElements.includes(element));
+    expect(screen.getByTestId(/^camera-video-/)).toBeOnTheScreen();
+    expect(renderedElements.length).toBeGreaterThan(0);
+    expect(otherElements.map(({ type }) => type)).toEqual([]);
+  });
+
+  test('sound levels render nothing in the background', async () => {
+    const parentDevice = await openLiveView(buttonNames);
+    parentDevice.platform.lifecycle.setForeground(false);
+    await act(() => advanceTime(0));
+
+    const renderedElements = await listRenderedElements(screen.UNSAFE_root);
+
+    expect(renderedElements.map(({ type }) => type)).toEqual([]);
+  });
+});
