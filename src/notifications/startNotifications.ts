@@ -9,6 +9,9 @@ import { ForegroundServiceController } from './ForegroundServiceController';
 import { NotificationSender } from './NotificationSender';
 import { Watchdog } from './Watchdog';
 
+/** Other alerts have a banner in the foreground. A call's interface may cover its banner, and a toast expires. */
+const FOREGROUND_ALERT_TYPES: readonly Alert['type'][] = ['playbackInterrupted', 'premiumEnded'];
+
 /** Turns the core's state and alerts into system notifications, with no React involved. */
 export function startNotifications(services: AppServices, i18n: I18n): { dispose(): void } {
   const { platform, audioSession, events, lifecycle, roles, systemResources } = services;
@@ -36,8 +39,7 @@ export function startNotifications(services: AppServices, i18n: I18n): { dispose
   });
 
   function displayAlert(alert: Alert): void {
-    // In the foreground a banner shows the same, but a call's own interface may cover it.
-    if (lifecycle.state.isForeground && alert.type !== 'playbackInterrupted') return;
+    if (lifecycle.state.isForeground && !FOREGROUND_ALERT_TYPES.includes(alert.type)) return;
     const formatters = createFormatters(i18n, platform.systemSettings.uses24HourClock());
     sender.display({ id: getAlertId(alert), channel: 'alert', ...describeAlert(alert, i18n, formatters) });
   }

@@ -11,7 +11,7 @@ function moveDevice({ network }: Pairing, { platform: { host } }: TestDevice, is
 }
 
 /** Faults that last until they are turned off. */
-export const LASTING_FAULTS = {
+const LASTING_FAULTS = {
   babyWifiOff: ({ babyDevice }, isOn) => babyDevice.platform.host.setWifiEnabled(!isOn),
   parentWifiOff: ({ parentDevice }, isOn) => parentDevice.platform.host.setWifiEnabled(!isOn),
   babyOnOtherNetwork: (pairing, isOn) => moveDevice(pairing, pairing.babyDevice, isOn),
@@ -71,4 +71,13 @@ const USER_ACTIONS = {
   },
 } satisfies Record<string, Action>;
 
-export const ACTIONS: Record<string, Action> = { ...LASTING_FAULTS, ...MOMENTARY_FAULTS, ...USER_ACTIONS };
+export function endFaults(pairing: Pairing) {
+  for (const setFault of Object.values(LASTING_FAULTS)) setFault(pairing, false);
+}
+
+export const ACTIONS: Record<string, Action> = {
+  ...LASTING_FAULTS,
+  ...MOMENTARY_FAULTS,
+  ...USER_ACTIONS,
+  endFaults,
+};

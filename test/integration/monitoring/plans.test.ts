@@ -6,7 +6,6 @@ import {
   openGrid,
   openSingleView,
   pairDevices,
-  setForeground,
 } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
 import type { TestDevice } from '../../support/TestDevice';
@@ -135,7 +134,6 @@ describe('when Premium ends', () => {
 
   test('the parent gets a chime and the name of the stopped camera', async () => {
     const { parentDevice } = await createPremiumGrid();
-    await setForeground(parentDevice, false);
 
     await endPremium(parentDevice);
 

@@ -5,13 +5,15 @@ import { Timer } from '../../runtime/Timer';
 const POLL_INTERVAL_MS = 500;
 const STARTUP_POLL_INTERVAL_MS = 100;
 const MAX_STARTUP_POLL_COUNT = 20;
+/** A poll that directly follows a slow one finds the same counters on a healthy link. */
+const MIN_AUDIO_GAP_MS = 400;
 
 /** The monotonic times up to which media is proven to have flowed; -Infinity before it has. */
 export interface MediaProgress {
   audioReceivedAtMs: number;
   audioPlayedAtMs: number;
   videoDecodedAtMs: number;
-  /** Whether the latest poll found a new audio packet. */
+  /** False from the poll that proves a gap until the poll that finds a new audio packet. */
   isReceivingAudio: boolean;
 }
 
@@ -31,6 +33,7 @@ export class ProgressPoller {
   };
   private readonly timer = new Timer();
   private previousPollAtMs = 0;
+  private packetsReportedAtMs = -Infinity;
   private pollCount = 0;
   private isRunning = false;
 
@@ -63,8 +66,11 @@ export class ProgressPoller {
     ]);
     // A counter may have stopped right after the previous poll, so only that time is proven.
     const { progress, previousPollAtMs } = this;
-    progress.isReceivingAudio = this.updateCounter('packetsReceived', audio);
-    if (progress.isReceivingAudio) progress.audioReceivedAtMs = previousPollAtMs;
+    if (this.updateCounter('packetsReceived', audio)) {
+      progress.audioReceivedAtMs = previousPollAtMs;
+      this.packetsReportedAtMs = performance.now();
+    }
+    progress.isReceivingAudio = pollAtMs - this.packetsReportedAtMs < MIN_AUDIO_GAP_MS;
     if (this.updateCounter('jitterBufferEmittedCount', audio)) progress.audioPlayedAtMs = previousPollAtMs;
     if (this.updateCounter('framesDecoded', video)) progress.videoDecodedAtMs = previousPollAtMs;
     this.previousPollAtMs = pollAtMs;
