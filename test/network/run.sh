@@ -27,8 +27,8 @@ unshare_options=(--map-root-user --net --mount --pid --mount-proc --kill-child)
 unshare "${unshare_options[@]}" true ||
   exit_with_error 'this user cannot create namespaces. Allow unprivileged user namespaces, or run as root.'
 
-# The private /run holds the namespace names, Avahi's files and each device's state.
+# The private /run holds the namespace names, Avahi's files, each device's state and the tools' caches.
 # The shell stays as process 1, which ignores signals, so that Ctrl-C reaches Jest.
-NETWORK_TESTS_ISOLATED=1 setpriv --pdeathsig KILL unshare "${unshare_options[@]}" \
+NETWORK_TESTS_ISOLATED=1 TMPDIR=/run setpriv --pdeathsig KILL unshare "${unshare_options[@]}" \
   sh -ec 'mount -t tmpfs tmpfs /run; "$@"; exit' sh \
   node_modules/.bin/jest --config test/network/jest.config.js "$@"

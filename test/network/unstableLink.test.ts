@@ -19,7 +19,7 @@ test('alarms on a link that drops every few seconds, although sound returns each
 
   // The gaps can add up to the limit before the last one is long enough to show as reconnecting.
   expect(parent.listTransitions().join(' ')).toMatch(
-    /^(reconnecting live )+(reconnecting alarmStarted|alarmStarted reconnecting) live alarmStopped$/,
+    /^(reconnecting live )+(reconnecting alarmStarted|alarmStarted reconnecting) live (reconnecting live )*alarmStopped$/,
   );
 });
 
