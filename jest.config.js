@@ -39,6 +39,20 @@ module.exports = {
   projects: [
     {
       displayName: 'core',
+      // Reading a global through Jest's sandbox is slow, and simulated hours read these millions of times.
+      sandboxInjectedGlobals: [
+        'Array',
+        'ArrayBuffer',
+        'DataView',
+        'JSON',
+        'Math',
+        'Number',
+        'Object',
+        'Promise',
+        'Reflect',
+        'Uint8Array',
+        'Uint32Array',
+      ],
       testMatch: ['<rootDir>/{src,dev,test,benchmarks}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/native/', '<rootDir>/test/(e2e|native|network)/'],
       transform: { '\\.m?[jt]s$': 'babel-jest' },
