@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../theme/layoutStyles';
 import { spacing } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
 import { AppText } from './AppText';
 
 interface LargeHeaderProps {
@@ -11,10 +12,11 @@ interface LargeHeaderProps {
 }
 
 export function LargeHeader({ title, subtitle, trailing }: LargeHeaderProps): ReactElement {
+  const { isLargeText } = useLayout();
   return (
     <View style={[layoutStyles.row, styles.header]}>
       <View style={layoutStyles.fill}>
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant={isLargeText ? 'title' : 'display'}>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -8,6 +8,8 @@ interface InstructionLayoutProps {
   /** Follows the input. Where it would be out of view there, it replaces the instruction. */
   error?: ReactElement | null;
   hint?: ReactNode;
+  /** Keeps a tall instruction from pushing the input behind the keyboard. */
+  isInputFirst?: boolean;
   children: ReactNode;
 }
 
@@ -16,12 +18,20 @@ export function InstructionLayout({
   instruction,
   error,
   hint,
+  isInputFirst = false,
   children,
 }: InstructionLayoutProps): ReactElement {
   const { isCompactHeight, isLargeText, isPhoneLandscape } = useLayout();
   const isCompact = isCompactHeight || isLargeText;
   return (
-    <View style={[styles.layout, !isCompact && styles.spacious, isPhoneLandscape && styles.row]}>
+    <View
+      style={[
+        styles.layout,
+        !isCompact && styles.spacious,
+        isInputFirst && styles.reversed,
+        isPhoneLandscape && styles.row,
+      ]}
+    >
       <View style={isPhoneLandscape && styles.narrowColumn}>{isCompact && error ? error : instruction}</View>
       <View style={[styles.input, isPhoneLandscape && styles.wideColumn]}>
         {children}
@@ -35,6 +45,7 @@ export function InstructionLayout({
 const styles = StyleSheet.create({
   layout: { gap: spacing.md },
   spacious: { gap: spacing.xl, paddingTop: spacing.lg },
+  reversed: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row', gap: spacing.screen },
   narrowColumn: { flex: 2 },
   wideColumn: { flex: 3 },

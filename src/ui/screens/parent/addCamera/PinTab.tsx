@@ -4,6 +4,7 @@ import { parsePin, PIN_LENGTH } from '../../../../core/models/pin';
 import type { DiscoveredDevice } from '../../../../core/parent/discovery/DiscoveryService';
 import { PinInput } from '../../../components/PinInput';
 import { useParentServices } from '../../../contexts';
+import { useLayout } from '../../../theme/useLayout';
 import { SameWifiHint } from '../SameWifiHint';
 import { FailureCard } from './FailureCard';
 import { Instruction } from './Instruction';
@@ -23,6 +24,7 @@ interface PinTabProps {
 export function PinTab({ device, onPaired }: PinTabProps): ReactElement {
   const { t } = useTranslation();
   const { pairing } = useParentServices();
+  const { isLargeText } = useLayout();
   const { state, startRun, clearResult } = usePairingRun(onPaired);
   const [digits, setDigits] = useState('');
 
@@ -47,6 +49,7 @@ export function PinTab({ device, onPaired }: PinTabProps): ReactElement {
     <InstructionLayout
       instruction={<PinInstruction device={device} />}
       error={failure && <FailureCard reason={failure} onRetry={() => void submitPin(digits)} />}
+      isInputFirst={isLargeText}
       hint={(failure === 'unreachable' || failure === 'noOpenOffer') && <SameWifiHint />}
     >
       <PinInput

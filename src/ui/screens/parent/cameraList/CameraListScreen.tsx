@@ -34,12 +34,11 @@ export function CameraListScreen(): ReactElement {
       contentStyle={styles.content}
     >
       {isLargeText && <MonitoringBar />}
-      <NoWifiBanner />
-      <ListeningBanners />
+      <WarningBanners />
+      {hasCameras && <NoCameraReachedHint />}
       {devices.map((camera) => (
         <CameraRow key={camera.id} camera={camera} onOpenMenu={() => setMenuCameraId(camera.id)} />
       ))}
-      {hasCameras && <NoCameraReachedHint />}
       {hasCameras ? <NightCheckBanner /> : <EmptyCameraList />}
       {menuCamera && <CameraMenu camera={menuCamera} onClose={() => setMenuCameraId(null)} />}
     </Screen>
@@ -47,10 +46,10 @@ export function CameraListScreen(): ReactElement {
 }
 
 /** Warnings matter as much while listening as while watching. A live view on top shows them itself. */
-function ListeningBanners(): ReactElement | null {
+function WarningBanners(): ReactElement {
   const { monitors } = useSnapshot(useParentServices().monitoring.state);
   const isFocused = useIsFocused();
-  return isFocused && monitors.length > 0 ? <LiveBanners hasNightCheck={false} /> : null;
+  return isFocused && monitors.length > 0 ? <LiveBanners hasNightCheck={false} /> : <NoWifiBanner />;
 }
 
 const styles = StyleSheet.create({ content: { gap: spacing.md } });
