@@ -9,6 +9,7 @@ import { MessageState } from '../../../components/MessageState';
 import { Screen } from '../../../components/Screen';
 import { useAppServices, useBabyServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
+import { NoWifiBanner } from '../../../shared/NoWifiBanner';
 import { PageHeader } from '../PageHeader';
 import { PairedParentRow } from './PairedParentRow';
 
@@ -37,6 +38,7 @@ export function PairedParentsScreen(): ReactElement {
         />
       }
     >
+      <NoWifiBanner />
       {devices.length === 0 ? (
         <MessageState
           icon={Users}
