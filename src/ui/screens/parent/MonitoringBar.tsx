@@ -38,7 +38,9 @@ export function MonitoringBar({ excludedCameraIds = [] }: MonitoringBarProps): R
   const { isCompactWidth, isLargeText } = useLayout();
   const cameras = useMonitoredCameras().filter(({ id }) => !excludedCameraIds.includes(id));
   const summary = summarizeMonitoring(cameras);
-  if (!summary) return null;
+  const isFocused = useIsFocused();
+  // A covered screen stays mounted, and its meter would render all night.
+  if (!summary || !isFocused) return null;
 
   return (
     <View
@@ -72,11 +74,10 @@ function SummaryText({ summary }: { summary: MonitoringSummary }): ReactElement 
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
-  const isFocused = useIsFocused();
   const { title, detail } = getMonitoringBarText(t, summary, (timestampMs) =>
     formatDuration(nowMs - timestampMs),
   );
-  useAnnouncement(isFocused ? title : null);
+  useAnnouncement(title);
   return (
     <View accessible>
       <AppText variant="control" color={TITLE_COLORS[summary.condition]}>
