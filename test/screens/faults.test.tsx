@@ -1,6 +1,12 @@
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
 import { advanceScreens } from '../support/screens/advanceScreens';
-import { CONNECTION_MS, getTile, openLiveGrid, openLiveView } from '../support/screens/screenScenarios';
+import {
+  CONNECTION_MS,
+  getTile,
+  openCameraList,
+  openLiveGrid,
+  openLiveView,
+} from '../support/screens/screenScenarios';
 import { setUpScreenTestbed } from '../support/screens/ScreenTestbed';
 import type { TestDevice } from '../support/TestDevice';
 
@@ -158,6 +164,16 @@ describe('a banner', () => {
     expect(parent.screen.getByText(text)).toBeOnTheScreen();
     await parent.pressButtons('Back');
     expect(parent.screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('appears once on the Camera List when the night check fails for the same cause', async () => {
+    const { parent } = await openCameraList(testbed);
+    await parent.pressButtons('Options for Nursery', 'Listen');
+
+    parent.platform.audioSession.output.volume = 0;
+    await advanceScreens(2_000);
+
+    expect(parent.screen.getAllByText('The volume is too low')).toHaveLength(1);
   });
 });
 

@@ -9,6 +9,7 @@ import { NoWifiBanner } from '../../../shared/NoWifiBanner';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { LiveBanners } from '../live/LiveBanners';
+import { useDeviceWarnings } from '../live/useDeviceWarnings';
 import { MonitoringBar } from '../MonitoringBar';
 import { useProbing } from '../useProbing';
 import { CameraListFooter } from './CameraListFooter';
@@ -39,7 +40,7 @@ export function CameraListScreen(): ReactElement {
       {devices.map((camera) => (
         <CameraRow key={camera.id} camera={camera} onOpenMenu={() => setMenuCameraId(camera.id)} />
       ))}
-      {hasCameras ? <NightCheckBanner /> : <EmptyCameraList />}
+      {hasCameras ? <NightCheckReminder /> : <EmptyCameraList />}
       {menuCamera && <CameraMenu camera={menuCamera} onClose={() => setMenuCameraId(null)} />}
     </Screen>
   );
@@ -50,6 +51,13 @@ function WarningBanners(): ReactElement {
   const { monitors } = useSnapshot(useParentServices().monitoring.state);
   const isFocused = useIsFocused();
   return isFocused && monitors.length > 0 ? <LiveBanners hasNightCheck={false} /> : <NoWifiBanner />;
+}
+
+/** As in a live view, a warning replaces this banner, which could name the same problem again. */
+function NightCheckReminder(): ReactElement | null {
+  const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const warnings = useDeviceWarnings();
+  return monitors.length > 0 && warnings.length > 0 ? null : <NightCheckBanner />;
 }
 
 const styles = StyleSheet.create({ content: { gap: spacing.md } });
