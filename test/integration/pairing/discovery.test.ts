@@ -3,6 +3,7 @@ import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { getListenerAddress } from '../../support/pairingScenarios';
 import {
   advanceTime,
+  createHousehold,
   createPairedDevices,
   getMonitor,
   openSingleView,
@@ -120,6 +121,19 @@ describe('probing', () => {
     await advanceTime(2_000);
 
     expect(parentDevice.platform.transport.openSocketCount).toBe(8);
+  });
+
+  test('reaches a discovered camera while 15 absent ones time out', async () => {
+    const { parentDevice, cameras, getCamera } = await createHousehold(testbed, 16);
+    for (const { babyDevice } of cameras.slice(0, 15)) babyDevice.platform.host.setWifiEnabled(false);
+    await parentDevice.restart();
+
+    parentDevice.parent.presence.startProbing('cameraList');
+    await advanceTime(100);
+
+    expect(parentDevice.parent.presence.state.presenceByDeviceId).toEqual({
+      [getCamera(15).babyDevice.app.profile.state.deviceId]: 'none',
+    });
   });
 
   test('follows whether a paired camera is online', async () => {

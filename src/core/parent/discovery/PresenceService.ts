@@ -9,6 +9,8 @@ import type { DiscoveryService } from './DiscoveryService';
 import { locateDevice, type Presence } from './locateDevice';
 
 const MAX_CONCURRENT_PROBES = 8;
+/** A probe of an undiscovered camera usually waits for the connect timeout, so these never take every slot. */
+const MAX_CONCURRENT_UNDISCOVERED_PROBES = 6;
 
 /** Pairing must notice an offer that has just opened. */
 const PROBE_INTERVALS_MS = { cameraList: 5_000, pairing: 1_000 };
@@ -25,6 +27,7 @@ export class PresenceService {
     presenceByDeviceId: {},
   });
   private readonly limitConcurrency = pLimit(MAX_CONCURRENT_PROBES);
+  private readonly limitUndiscoveredConcurrency = pLimit(MAX_CONCURRENT_UNDISCOVERED_PROBES);
   private readonly pendingProbes = new Map<string, Promise<void>>();
   private readonly offerAddressesByDeviceId = new Map<string, SocketAddress>();
   private lastPairingProbeAtMs = -Infinity;
@@ -79,7 +82,11 @@ export class PresenceService {
   }
 
   private enqueueProbe(deviceId: string): Promise<void> {
-    const probe = this.limitConcurrency(() => this.probeDevice(deviceId)).finally(() =>
+    const runProbe = (): Promise<void> => this.limitConcurrency(() => this.probeDevice(deviceId));
+    const isDiscovered = this.dependencies.discovery.state.devices.some(
+      (device) => device.deviceId === deviceId,
+    );
+    const probe = (isDiscovered ? runProbe() : this.limitUndiscoveredConcurrency(runProbe)).finally(() =>
       this.pendingProbes.delete(deviceId),
     );
     this.pendingProbes.set(deviceId, probe);
