@@ -51,3 +51,10 @@ export async function readPicture(video: Locator) {
   });
   return { ...picture, magnification: Math.sqrt(greenShare / GREEN_SHARE_AT_1X) };
 }
+
+/** Resolves when `video` presents its next frame. */
+export async function waitForNewFrame(video: Locator) {
+  await video.evaluate(
+    (element: HTMLVideoElement) => new Promise((resolve) => element.requestVideoFrameCallback(resolve)),
+  );
+}

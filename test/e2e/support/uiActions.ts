@@ -1,0 +1,112 @@
+import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { waitForNewFrame } from './media';
+
+// These do what a user does, and find controls by their English labels.
+
+/** A device's own page, or its frame on the dev page. */
+type DeviceScreen = Page | FrameLocator;
+
+export function getButton(device: DeviceScreen, name: string) {
+  return device.getByRole('button', { name, exact: true });
+}
+
+/** Ignores the screens beneath the top one, which stay mounted. */
+export function getVisibleText(device: DeviceScreen, text: string) {
+  return device.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Matches the video of Single View, or that of each tile in the grid. */
+export function getCameraVideo(parent: DeviceScreen) {
+  return parent.getByTestId(/^camera-video-/).filter({ visible: true });
+}
+
+export async function pressButtons(device: DeviceScreen, ...names: string[]) {
+  for (const name of names) await getButton(device, name).click();
+}
+
+/** A device that lacks a permission shows the Permissions Gate next. */
+export function chooseRole(device: DeviceScreen, roleName: 'Baby Device' | 'Parent Device') {
+  return pressButtons(device, roleName);
+}
+
+/** Opens the Pairing Sheet from Baby Home, and returns the PIN that it shows. */
+export async function openPairingSheet(baby: DeviceScreen) {
+  await pressButtons(baby, 'Pair');
+  return (await baby.getByTestId('pairing-pin').innerText()).replace(/\s/g, '');
+}
+
+export async function openAddCamera(parent: DeviceScreen, tabName?: 'Nearby' | 'Scan QR') {
+  await pressButtons(parent, 'Add camera');
+  if (tabName) await parent.getByRole('tab', { name: tabName }).click();
+}
+
+export function typePin(parent: DeviceScreen, digits: string) {
+  return parent.getByRole('textbox', { name: '6-digit PIN' }).pressSequentially(digits);
+}
+
+/** Ends the step that follows a pairing, and returns to the Camera List. */
+export async function nameCamera(parent: DeviceScreen, cameraName: string) {
+  await parent.getByRole('textbox', { name: 'Name' }).fill(cameraName);
+  await pressButtons(parent, 'Done');
+}
+
+/** Starts on Baby Home and the Camera List, and leaves `parent` on the Camera List. */
+export async function pairByPin(baby: DeviceScreen, parent: DeviceScreen, cameraName: string) {
+  const pin = await openPairingSheet(baby);
+  await openAddCamera(parent);
+  await expect(parent.getByText('is ready to pair')).toBeVisible();
+  await typePin(parent, pin);
+  await nameCamera(parent, cameraName);
+}
+
+export function getCameraRow(parent: DeviceScreen, cameraName: string) {
+  return parent.getByTestId('camera-row').filter({ has: parent.getByText(cameraName, { exact: true }) });
+}
+
+/** Opens Single View from the Camera List, and waits for its sound and picture. */
+export async function openCamera(parent: DeviceScreen, cameraName: string) {
+  await getCameraRow(parent, cameraName).click();
+  await expect(getVisibleText(parent, 'Live')).toBeVisible();
+  await waitForNewFrame(getCameraVideo(parent));
+}
+
+/** Opens the grid from the Camera List, and waits until `liveTileCount` tiles are live. */
+export async function openGrid(parent: DeviceScreen, liveTileCount: number) {
+  await pressButtons(parent, 'Monitor');
+  await expect(getCameraVideo(parent)).toHaveCount(liveTileCount);
+  await Promise.all((await getCameraVideo(parent).all()).map(waitForNewFrame));
+}
+
+/** Starts a camera's sound from its row menu on the Camera List. */
+export async function listenToCamera(parent: DeviceScreen, cameraName: string) {
+  await pressButtons(parent, `Options for ${cameraName}`);
+  await parent.getByRole('dialog', { name: cameraName, exact: true }).getByText('Listen').click();
+}
+
+/** Chooses a lens ("2×"), a quality ("Low") or a layout ("9 views"), and waits for the confirmation. */
+export async function selectOption(device: DeviceScreen, name: string) {
+  const option = device.getByRole('radio', { name, exact: true });
+  await option.click();
+  await expect(option).toBeChecked();
+}
+
+/** Presses the zoom slider at `fraction` of its length. */
+export async function moveZoomSlider(device: DeviceScreen, fraction: number) {
+  const slider = device.getByRole('slider', { name: 'Zoom' });
+  const position = await slider.evaluate(
+    ({ clientWidth, clientHeight }, fraction) => ({ x: clientWidth * fraction, y: clientHeight / 2 }),
+    fraction,
+  );
+  await slider.click({ position });
+}
+
+export async function holdTalk(parent: Page) {
+  await getButton(parent, 'Talk').hover();
+  await parent.mouse.down();
+  await expect(getButton(parent, 'Talking…')).toBeVisible();
+}
+
+export async function releaseTalk(parent: Page) {
+  await parent.mouse.up();
+  await expect(getButton(parent, 'Talk')).toBeVisible();
+}
