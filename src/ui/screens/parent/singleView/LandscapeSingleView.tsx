@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { sizes, spacing } from '../../../theme/metrics';
@@ -47,9 +47,14 @@ export function LandscapeSingleView(props: SingleViewProps): ReactElement {
         header={<LandscapeHeader {...props} areControlsVisible={areControlsVisible} />}
         footer={
           <View style={styles.footer}>
-            <View style={styles.banners}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              indicatorStyle="white"
+              style={styles.banners}
+              contentContainerStyle={styles.bannersContent}
+            >
               <LiveBanners hasNightCheck={areControlsVisible && isPlaying} />
-            </View>
+            </ScrollView>
             {hasControls && (
               <LandscapeControls
                 cameraId={cameraId}
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.minTouchTarget,
     pointerEvents: 'box-none',
   },
-  banners: { flex: 1, maxWidth: 420, gap: spacing.xs, pointerEvents: 'box-none' },
+  banners: { flex: 1, maxWidth: 420, maxHeight: 140 },
+  bannersContent: { gap: spacing.xs },
 });

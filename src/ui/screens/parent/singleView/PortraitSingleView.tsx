@@ -26,6 +26,7 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
   const hasControls = useHasControls();
   const pictureState = usePictureState(cameraId);
   const isCovered = isPictureCovered(pictureState);
+  // With large text these would hide the picture, so they scroll beneath it.
   const pictureControls = hasControls && !isCovered && <PictureControls cameraId={cameraId} />;
   const coverActions = hasControls && isCovered && <CoverActions cameraId={cameraId} />;
   return (
@@ -45,10 +46,10 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
         style={styles.cards}
         contentContainerStyle={[layoutStyles.column, styles.cardsContent]}
       >
-        {/* Large buttons would hide the picture. */}
-        {isLargeText && (coverActions || pictureControls)}
+        {isLargeText && coverActions}
         <LiveBanners />
         {(hasControls || pictureState !== 'fault') && <SoundCard cameraId={cameraId} />}
+        {isLargeText && pictureControls}
         {hasControls && <RemoteZoomQualityCard cameraId={cameraId} />}
       </ScrollView>
       {hasControls && (
