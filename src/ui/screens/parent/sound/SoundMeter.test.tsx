@@ -6,9 +6,7 @@ import { setUpTestbed } from '../../../../../test/support/Testbed';
 import { createI18n } from '../../../../i18n/createI18n';
 import { AppServicesContext, ParentServicesContext, PlatformViewsContext } from '../../../contexts';
 import type { PlatformViews } from '../../../PlatformViews';
-import { GridScreen } from '../grid/GridScreen';
 import { ParentRoot } from '../ParentRoot';
-import { SingleViewScreen } from '../singleView/SingleViewScreen';
 import { SoundMeter } from './SoundMeter';
 
 const VIEWS: PlatformViews = { VideoView: ({ testID }) => <View testID={testID} />, QrScanner: () => null };
@@ -37,22 +35,22 @@ async function openLiveView(buttonNames: string[]) {
 }
 
 /** Lists the elements that render in one second of levels. A render gives each element a new props object. */
-async function listRenderedElements(root: typeof screen.UNSAFE_root) {
-  const previousProps = new Set(root.findAll(() => true).map(({ props }) => props));
+async function listRenderedElements() {
+  const previousProps = new Set(screen.UNSAFE_root.findAll(() => true).map(({ props }) => props));
   await act(() => advanceTime(1_000));
-  return root.findAll(({ props }) => !previousProps.has(props));
+  return screen.UNSAFE_root.findAll(({ props }) => !previousProps.has(props));
 }
 
 describe.each([
-  { viewName: 'the grid', screenType: GridScreen, buttonNames: ['Monitor'] },
-  { viewName: 'Single View', screenType: SingleViewScreen, buttonNames: ['Monitor', 'Open Nursery'] },
-])('in $viewName', ({ screenType, buttonNames }) => {
+  { viewName: 'the grid', buttonNames: ['Monitor'] },
+  { viewName: 'Single View', buttonNames: ['Monitor', 'Open Nursery'] },
+])('in $viewName', ({ buttonNames }) => {
   afterEach(() => screen.unmount());
 
   test('sound levels render the meter, and neither the video nor the screen around it', async () => {
     await openLiveView(buttonNames);
 
-    const renderedElements = await listRenderedElements(screen.UNSAFE_getByType(screenType));
+    const renderedElements = await listRenderedElements();
 
     const meterElements = screen
       .UNSAFE_getAllByType(SoundMeter)
@@ -68,7 +66,7 @@ describe.each([
     parentDevice.platform.lifecycle.setForeground(false);
     await act(() => advanceTime(0));
 
-    const renderedElements = await listRenderedElements(screen.UNSAFE_root);
+    const renderedElements = await listRenderedElements();
 
     expect(renderedElements.map(({ type }) => type)).toEqual([]);
   });
