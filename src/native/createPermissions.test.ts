@@ -100,15 +100,23 @@ describe('local network', () => {
     ['granted', 'granted'],
     ['unknown', 'granted'],
     ['denied', 'denied'],
-  ])('iOS: after the check result %s, the status is %s', async (result, expected) => {
+  ])('iOS: a request with the check result %s is %s', async (result, expected) => {
     setOperatingSystem('ios');
     installAppState();
     nativeZeroconf.checkLocalNetworkAccess.mockResolvedValueOnce(result);
+
+    await expect(createPermissions(new Zeroconf()).request('localNetwork')).resolves.toBe(expected);
+  });
+
+  test('iOS: the status is undetermined after a refusal, so that it is checked again', async () => {
+    setOperatingSystem('ios');
+    installAppState();
+    nativeZeroconf.checkLocalNetworkAccess.mockResolvedValueOnce('denied');
     const permissions = createPermissions(new Zeroconf());
 
     await permissions.request('localNetwork');
 
-    await expect(permissions.getStatus('localNetwork')).resolves.toBe(expected);
+    await expect(permissions.getStatus('localNetwork')).resolves.toBe('undetermined');
   });
 
   test('iOS: a user who allows access after the check has timed out is granted', async () => {

@@ -63,8 +63,6 @@ function waitUntilActive(): Promise<void> {
 }
 
 function createLocalNetworkPermission(zeroconf: Zeroconf): Permission {
-  let status: PermissionStatus = Platform.OS === 'ios' ? 'undetermined' : 'granted';
-
   async function checkAccess(): Promise<PermissionStatus> {
     const result = await zeroconf.checkLocalNetworkAccess({
       type: SERVICE_TYPE.name,
@@ -79,11 +77,9 @@ function createLocalNetworkPermission(zeroconf: Zeroconf): Permission {
   }
 
   return {
-    getStatus: () => Promise.resolve(status),
-    async request() {
-      status = await checkAccess();
-      return status;
-    },
+    // iOS has no query, and an earlier answer is stale once the user has been in Settings.
+    getStatus: () => Promise.resolve(Platform.OS === 'ios' ? 'undetermined' : 'granted'),
+    request: checkAccess,
   };
 }
 
