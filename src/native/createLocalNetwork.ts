@@ -17,8 +17,9 @@ export function createLocalNetwork(): LocalNetwork {
       // Android routes an unbound process over cellular when Wi-Fi has no internet, and a bound one cannot reach
       // its own hotspot. Binding here makes the addresses usable by the time that the caller has them.
       const interfaceCount = new Set(interfaces.map(({ name }) => name)).size;
-      await localNetworkModule.setWifiBinding(interfaceCount === 1);
-      return interfaces.map(({ address, prefixLength }) => ({ address, prefixLength }));
+      const networkId = await localNetworkModule.setWifiBinding(interfaceCount === 1);
+      // A reconnect invalidates the bound sockets even when the address stays, so networkId marks it as a change.
+      return interfaces.map(({ address, prefixLength }) => ({ address, prefixLength, networkId }));
     },
     onChange(listener) {
       const subscription = localNetworkModule.addListener('onChange', listener);

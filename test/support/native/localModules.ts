@@ -21,7 +21,7 @@ export const nativeCameraOptics = installExpoModule('CameraOptics', {
 
 export const nativeLocalNetwork = installExpoModule('LocalNetwork', {
   listInterfaces: jest.fn(() => Promise.resolve<NetworkInterface[]>([])),
-  setWifiBinding: jest.fn(() => Promise.resolve()),
+  setWifiBinding: jest.fn(() => Promise.resolve('')),
   setWifiLock: jest.fn(() => Promise.resolve()),
 });
 
