@@ -23,8 +23,8 @@ test('logs feedback that the device cannot play', async () => {
   expect(logger.logError).toHaveBeenCalledWith('playFeedback', new Error('No vibrator'));
 });
 
-test('vibrates through the API that also works in the background', () => {
+test("vibrates for longer than Android's limit for touch feedback", () => {
   createHaptics({ logError: jest.fn() }).vibrate();
 
-  expect(Vibration.vibrate).toHaveBeenCalledWith(800);
+  expect(Vibration.vibrate).toHaveBeenCalledWith(1_200);
 });

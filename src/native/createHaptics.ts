@@ -4,8 +4,8 @@ import type { HapticFeedback, Haptics } from '../core/platform/Haptics';
 import type { Logger } from '../core/platform/Logger';
 import { logRejection } from '../core/runtime/logRejection';
 
-// iOS ignores the duration.
-const VIBRATION_DURATION_MS = 800;
+// Android treats a vibration of up to 1 s as touch feedback, which the user can turn off. iOS ignores the duration.
+const VIBRATION_DURATION_MS = 1_200;
 
 const FEEDBACK_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => ExpoHaptics.selectionAsync(),
