@@ -27,3 +27,6 @@ export const nativeWebRtc = {
 };
 
 NativeModules.WebRTCModule = nativeWebRtc;
+
+// The library logs each peer connection call, and has no setting for that.
+jest.spyOn(console, 'log').mockImplementation();
