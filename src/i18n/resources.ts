@@ -1,8 +1,11 @@
+import { de } from './locales/de/de';
 import { en } from './locales/en/en';
+import { ja } from './locales/ja/ja';
 
-/** One entry for each directory in `locales`. */
 export const resources = {
   en: { translation: en },
+  de: { translation: de },
+  ja: { translation: ja },
 };
 
 declare module 'i18next' {
