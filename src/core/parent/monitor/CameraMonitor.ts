@@ -102,7 +102,7 @@ export class CameraMonitor {
     this.alarm.update(nowMs, this.link);
     this.video.update(nowMs);
     this.talkback.update(nowMs, isLive);
-    this.sound.update(nowMs, this.link.state);
+    this.sound.update(nowMs, this.link);
     this.soundAlerts.update(nowMs, this.sound.state.status, isLive && !this.talkback.isEchoExpected(nowMs));
     this.updateSpeaker();
     if (isLive) this.dependencies.cameras.markAsSeen(this.camera);

@@ -2,7 +2,7 @@ import { proxy, ref } from 'valtio/vanilla';
 import type { AlertPreferences } from '../../models/alertPreferences';
 import { SILENCE_LEVEL_DB } from '../../models/soundLevel';
 import type { Ref } from '../../runtime/Ref';
-import type { LinkState } from '../monitor/LinkMonitor';
+import type { LinkMonitor } from '../monitor/LinkMonitor';
 import { ActivityLog } from './ActivityLog';
 import { SoundDetector } from './SoundDetector';
 
@@ -60,17 +60,21 @@ export class SoundMonitor {
     this.meter.samples = ref([...this.meter.samples, sample].slice(-METER_SAMPLE_COUNT));
   }
 
-  update(nowMs: number, link: Pick<LinkState, 'status' | 'hasBeenLive'>): void {
+  update(nowMs: number, link: LinkMonitor): void {
     const hasRecentLevel = nowMs - this.lastLevelAtMs < STALE_LEVEL_MS;
     const isSound = this.isSoundDetected && nowMs - this.lastLoudLevelAtMs < MAX_SOUND_HOLD_MS;
-    const isLive = link.status === 'live';
+    const isLive = link.state.status === 'live';
     if (!hasRecentLevel && this.meter.samples.length > 0) this.meter.samples = ref([]);
     if (hasRecentLevel && isSound) this.setStatus('sound');
     else this.setStatus(hasRecentLevel && isLive ? 'quiet' : 'unknown');
 
-    if (!link.hasBeenLive) return;
-    const liveCondition = isSound ? 'sound' : 'quiet';
-    this.activity.record(Date.now(), isLive ? liveCondition : 'gap', this.meter.samples.at(-1)?.level ?? 0);
+    if (isLive) {
+      this.activity.record(Date.now(), isSound ? 'sound' : 'quiet', this.meter.samples.at(-1)?.level ?? 0);
+    } else if (link.state.hasBeenLive) {
+      // A gap begins at the last audio, which precedes its detection.
+      this.activity.record(Date.now() - link.continuity.gapMs, 'gap', 0);
+      this.activity.record(Date.now(), 'gap', 0);
+    }
   }
 
   private setStatus(status: SoundStatus): void {
