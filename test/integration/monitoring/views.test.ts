@@ -90,6 +90,16 @@ describe('the grid', () => {
     expect(listReceptions()).toMatchObject([WATCHED, AUDIO_ONLY]);
   });
 
+  test('shows every camera again after it shrinks and grows', async () => {
+    const { grid, listReceptions } = await createOpenGrid(2);
+    grid.setSize(1);
+
+    grid.setSize(4);
+    await advanceTime(0);
+
+    expect(listReceptions()).toMatchObject([WATCHED, WATCHED]);
+  });
+
   test('stops the camera of a cleared tile', async () => {
     const { grid, listReceptions } = await createOpenGrid(2);
 

@@ -25,9 +25,11 @@ export class GridService {
     this.disposables.addEffect([dependencies.cameras.state], () => this.updateState());
   }
 
-  /** Cameras that lose their tile stay monitored. */
+  /** Cameras that lose their tile stay monitored. New tiles take the cameras that have none. */
   setSize(size: GridSize): void {
-    this.saveLayout(createLayout(size, this.state.slots));
+    const { slots } = this.state;
+    const unassignedCameraIds = this.listCameraIds().filter((id) => !slots.includes(id));
+    this.saveLayout(createLayout(size, [...slots, ...unassignedCameraIds]));
   }
 
   /** A camera that is already in the grid swaps tiles. A camera that leaves the grid stops being monitored. */
@@ -44,6 +46,10 @@ export class GridService {
     this.disposables.dispose();
   }
 
+  private listCameraIds(): string[] {
+    return this.dependencies.cameras.state.devices.map(({ id }) => id);
+  }
+
   private saveLayout(layout: GridLayout): void {
     this.customLayout = layout;
     this.dependencies.storage.gridLayouts.save({ id: SINGLETON_ID, ...layout });
@@ -51,7 +57,7 @@ export class GridService {
   }
 
   private updateState(): void {
-    const cameraIds = this.dependencies.cameras.state.devices.map(({ id }) => id);
+    const cameraIds = this.listCameraIds();
     const defaultSize = GRID_SIZES.find((size) => size >= cameraIds.length) ?? LARGEST_GRID_SIZE;
     const layout = this.customLayout ?? createLayout(defaultSize, cameraIds);
     this.state.size = layout.size;
