@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 export const MAX_NAME_LENGTH = 30;
 
-export type NameError = 'empty' | 'tooLong';
+type NameError = 'empty' | 'tooLong';
 export type NameResult = { status: 'valid'; name: string } | { status: 'invalid'; reason: NameError };
 
 // Pasted and dictated text brings invisible characters, direction controls that can reorder the text around a

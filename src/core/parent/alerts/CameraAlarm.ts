@@ -5,7 +5,7 @@ import { UPDATE_INTERVAL_MS } from '../monitor/updateInterval';
 /** The last update before the outage reaches 10 s raises the alarm. */
 const ALARM_OUTAGE_MS = 10_000 - UPDATE_INTERVAL_MS;
 const UNATTENDED_ALARM_DELAY_MS = 30_000;
-export const SILENCE_DURATION_MS = 2 * 60_000;
+const SILENCE_DURATION_MS = 2 * 60_000;
 
 export interface AlarmState {
   status: 'off' | 'ringing' | 'silenced';

@@ -7,7 +7,7 @@ import type { SoundStatus } from './SoundMonitor';
 
 const CHIME_INTERVAL_MS = 60_000;
 const MISSING_LEVEL_TIMEOUT_MS = 10_000;
-export const SNOOZE_DURATION_MS = 20 * 60_000;
+const SNOOZE_DURATION_MS = 20 * 60_000;
 
 interface Dependencies {
   alerter: Alerter;
