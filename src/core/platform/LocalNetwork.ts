@@ -4,6 +4,8 @@ import type { Unsubscribe } from './Unsubscribe';
 export interface LocalAddress {
   address: string;
   prefixLength: number;
+  /** Differs after an Android Wi-Fi reconnect, which invalidates sockets even when the address stays. */
+  networkId?: string;
 }
 
 export interface LocalNetwork {

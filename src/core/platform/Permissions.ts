@@ -7,7 +7,7 @@ export type PermissionName = 'camera' | 'microphone' | 'localNetwork' | 'notific
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface Permissions {
-  /** Never prompts. iOS has no query for `localNetwork`, so there it is `undetermined` until requested. */
+  /** Never prompts. iOS has no query for `localNetwork`, so there it is always `undetermined`. */
   getStatus(name: PermissionName): Promise<PermissionStatus>;
   /** Prompts when the system still allows it, and otherwise resolves with the current status. */
   request(name: PermissionName): Promise<PermissionStatus>;
