@@ -32,7 +32,8 @@ export function chooseRole(device: DeviceScreen, roleName: 'Baby Device' | 'Pare
 /** Opens the Pairing Sheet from Baby Home, and returns the PIN that it shows. */
 export async function openPairingSheet(baby: DeviceScreen) {
   await pressButtons(baby, 'Pair');
-  return (await baby.getByTestId('pairing-pin').innerText()).replace(/\s/g, '');
+  const pinText = await baby.getByTestId('pairing-pin').filter({ visible: true }).innerText();
+  return pinText.replace(/\s/g, '');
 }
 
 export async function openAddCamera(parent: DeviceScreen, tabName?: 'Nearby' | 'Scan QR') {
