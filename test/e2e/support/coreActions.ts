@@ -45,3 +45,11 @@ export async function watchCamera(parent: Page, cameraId: string) {
   );
   await expect.poll(() => listCameraStatuses(parent)).toEqual(['live']);
 }
+
+export function setWifiEnabled(device: Page, isEnabled: boolean) {
+  return device.evaluate((isEnabled) => window.device.platform.host.setWifiEnabled(isEnabled), isEnabled);
+}
+
+export function startCrying(baby: Page) {
+  return baby.evaluate(() => window.device.platform.capture.setCrying(true));
+}

@@ -5,9 +5,12 @@ import { getChromiumLaunchOptions } from '../../../scripts/chromium';
 /** Keeps encoding cheap. Pass `cameraFormats: undefined` for a phone's own formats. */
 const SMALL_CAMERA_FORMATS = [{ width: 320, height: 180, maxFrameRate: 10 }];
 
+export type TestDeviceOptions = Omit<DeviceOptionsInput, 'deviceNumber'>;
+export type AddDevice = (options?: TestDeviceOptions) => Promise<Page>;
+
 interface Fixtures {
   /** Opens a device in its own page, on one network with the test's other devices. `reload` restarts its app. */
-  addDevice: (options?: Omit<DeviceOptionsInput, 'deviceNumber'>) => Promise<Page>;
+  addDevice: AddDevice;
   /** Errors and warnings of every page. The test fails unless this ends empty. */
   consoleProblems: string[];
 }

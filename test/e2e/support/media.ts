@@ -1,7 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { getChangedShare, getGreenShare, readFrame, readScreenPixels } from './pixels';
 
 /** The share of the picture that the green sleeping bag covers at 1× without zoom. */
 const GREEN_SHARE_AT_1X = 0.053;
+const MIN_MOTION_SHARE = 0.001;
 
 /** Sums the counters of everything that `device` receives on its open peer connections. */
 export function getReceptionStats(device: Page) {
@@ -33,23 +35,8 @@ export function getReceptionStats(device: Page) {
  * `magnification` is the lens factor times the zoom, and is valid from 0.5 to 2.5.
  */
 export async function readPicture(video: Locator) {
-  const { greenShare, ...picture } = await video.evaluate((element: HTMLVideoElement) => {
-    const context = new OffscreenCanvas(320, 180).getContext('2d', { willReadFrequently: true });
-    if (!context) throw new Error('no 2D context exists');
-    const { width, height } = context.canvas;
-    context.drawImage(element, 0, 0, width, height);
-    const { data } = context.getImageData(0, 0, width, height);
-    let greenPixelCount = 0;
-    let checksum = 0;
-    for (let offset = 0; offset < data.length; offset += 4) {
-      const [red = 0, green = 0] = data.subarray(offset, offset + 2);
-      if (green > red + 12) greenPixelCount += 1;
-      checksum = (checksum * 31 + green) % 2 ** 32;
-    }
-    const greenShare = greenPixelCount / (width * height);
-    return { width: element.videoWidth, height: element.videoHeight, checksum, greenShare };
-  });
-  return { ...picture, magnification: Math.sqrt(greenShare / GREEN_SHARE_AT_1X) };
+  const { pixels, ...size } = await readFrame(video);
+  return { ...size, magnification: Math.sqrt(getGreenShare(pixels) / GREEN_SHARE_AT_1X) };
 }
 
 /** Resolves when `video` presents its next frame. */
@@ -57,4 +44,25 @@ export async function waitForNewFrame(video: Locator) {
   await video.evaluate(
     (element: HTMLVideoElement) => new Promise((resolve) => element.requestVideoFrameCallback(resolve)),
   );
+}
+
+export async function expectMagnification(video: Locator, expected: number) {
+  await expect(async () => {
+    const { magnification } = await readPicture(video);
+    expect(magnification).toBeGreaterThan(expected * 0.9);
+    expect(magnification).toBeLessThan(expected * 1.1);
+  }).toPass();
+}
+
+/** Waits until the scene's stars have moved by more than compression could explain. */
+export async function expectMotion(video: Locator) {
+  const firstFrame = await readFrame(video);
+  await expect
+    .poll(async () => getChangedShare(firstFrame.pixels, (await readFrame(video)).pixels))
+    .toBeGreaterThan(MIN_MOTION_SHARE);
+}
+
+/** Looks for the scene in a screenshot of `element`, which includes whatever covers the video. */
+export async function isSceneOnScreen(element: Locator) {
+  return getGreenShare(await readScreenPixels(element)) > GREEN_SHARE_AT_1X / 10;
 }
