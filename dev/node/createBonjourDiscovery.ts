@@ -2,8 +2,12 @@ import { Bonjour, type Service } from 'bonjour-service';
 import * as z from 'zod';
 import { SERVICE_TYPE, type Discovery } from '../../src/core/platform/Discovery';
 import type { Logger } from '../../src/core/platform/Logger';
+import { Timer } from '../../src/core/runtime/Timer';
 
 const SERVICE_OPTIONS = { type: SERVICE_TYPE.name, protocol: SERVICE_TYPE.protocol };
+// The query schedule of RFC 6762, section 5.2.
+const FIRST_QUERY_DELAY_MS = 1_000;
+const MAX_QUERY_DELAY_MS = 60 * 60_000;
 
 const txtSchema = z.record(z.string(), z.unknown()).catch({});
 
@@ -38,7 +42,19 @@ export function createBonjourDiscovery(logger: Logger): Discovery {
       browser.on('srv-update', reportService);
       browser.on('txt-update', reportService);
       browser.on('down', ({ name }) => onRemoved(name));
-      return () => browser.stop();
+      // bonjour-service queries once, and a responder ignores a query that follows its own announcement closely.
+      const queryTimer = new Timer();
+      function scheduleQuery(delayMs: number): void {
+        queryTimer.start(delayMs, () => {
+          browser.update();
+          scheduleQuery(Math.min(2 * delayMs, MAX_QUERY_DELAY_MS));
+        });
+      }
+      scheduleQuery(FIRST_QUERY_DELAY_MS);
+      return () => {
+        queryTimer.cancel();
+        browser.stop();
+      };
     },
   };
 }
