@@ -1,7 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { setUpNetwork } from './support/setUpNetwork';
 
-const MAX_DROP_COUNT = 10;
+/** A gap shows as reconnecting after almost 2 s, so this many add up to more than the alarm's 10 s. */
+const MAX_DROP_COUNT = 6;
+/** Long enough for the session to survive, and too short for the sound to count as stable. */
+const LINK_UP_DURATION_MS = 1_500;
 const PACKET_LOSS_DURATION_MS = 30_000;
 
 const network = setUpNetwork();
@@ -14,6 +17,7 @@ test('alarms on a link that drops every few seconds, although sound returns each
     await parent.waitForState({ status: 'reconnecting' });
     network.router.clearFaults();
     await parent.waitForState({ status: 'live' });
+    await sleep(LINK_UP_DURATION_MS);
   }
   await parent.waitUntilLive();
 
