@@ -6,18 +6,9 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEXT_PROPS = [
-  'accessibilityHint',
-  'accessibilityLabel',
-  'aria-label',
-  'description',
-  'label',
-  'message',
-  'placeholder',
-  'subtitle',
-  'text',
-  'title',
-];
+// Every other prop is checked for literal text, unless its type is a union of string literals.
+const NON_TEXT_PROPS = ['d', 'fill', 'id', 'initialState', 'key', 'mask', 'stopColor', 'stroke', 'testID'];
+const TEXT_WITHOUT_LETTERS = /^\P{L}+$/u;
 
 export default defineConfig(
   globalIgnores(['**/.expo/', '**/dist/', 'android/', 'ios/', 'test-results/']),
@@ -48,7 +39,15 @@ export default defineConfig(
     ignores: ['**/*.test.tsx'],
     plugins: { i18next },
     rules: {
-      'i18next/no-literal-string': ['error', { mode: 'jsx-only', 'jsx-attributes': { include: TEXT_PROPS } }],
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'should-validate-template': true,
+          'jsx-attributes': { exclude: NON_TEXT_PROPS },
+          words: { exclude: [TEXT_WITHOUT_LETTERS] },
+        },
+      ],
     },
   },
   {
