@@ -12,6 +12,11 @@ function getFormatters(language: Language = 'en', uses24HourClock = true) {
 test.each([
   ['en', true, '21:05'],
   ['en', false, '9:05 PM'],
+  ['es', true, '21:05'],
+  ['fr', true, '21:05'],
+  ['de', true, '21:05'],
+  ['de', false, '9:05 nachm.'],
+  ['pt', true, '21:05'],
   ['ja', false, '午後9:05'],
   ['zh-Hans', false, '下午9:05'],
 ] as const)(
@@ -33,11 +38,28 @@ test.each([
 });
 
 test.each([
+  ['es', '5 h 12 min'],
+  ['fr', '5 h 12 min'],
+  ['de', '5 Std. 12 Min.'],
+  ['pt', '5 h 12 min'],
+  ['ja', '5時間12分'],
+  ['zh-Hans', '5 小时 12 分钟'],
+] as const)('formats a duration in %s as %s', (language, expected) => {
+  expect(getFormatters(language).formatDuration(18_720_000)).toBe(expected);
+});
+
+test.each([
   ['en', -DAY_MS, 'just now'],
   ['en', 59_999, 'just now'],
   ['en', 60_000, '1 minute ago'],
   ['en', 2.9 * DAY_MS, '2 days ago'],
+  ['es', 2 * DAY_MS, 'hace 2 días'],
+  ['fr', 2 * DAY_MS, 'il y a 2 jours'],
+  ['fr', 0, 'à l’instant'],
   ['de', 2 * DAY_MS, 'vor 2 Tagen'],
+  ['pt', 2 * DAY_MS, 'há 2 dias'],
+  ['ja', 2 * DAY_MS, '2日前'],
+  ['zh-Hans', 2 * DAY_MS, '2 天前'],
 ] as const)('formats in %s an age of %d ms as %s', (language, ageMs, expected) => {
   expect(getFormatters(language).formatRelativeTime(NOW_MS - ageMs, NOW_MS)).toBe(expected);
 });
