@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { layoutStyles } from '../theme/layoutStyles';
-import { durationsMs } from '../theme/metrics';
+import { FadingLayer } from './overlay/FadingLayer';
 import { OverlayContext, type OverlayRegistry } from './overlay/OverlayContext';
 
 /**
@@ -27,15 +26,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           {children}
         </View>
         {[...layers].map(([id, content], index) => (
-          <Animated.View
-            key={id}
-            aria-hidden={index < layers.size - 1}
-            entering={FadeIn.duration(durationsMs.fast)}
-            exiting={FadeOut.duration(durationsMs.fast)}
-            style={StyleSheet.absoluteFill}
-          >
+          <FadingLayer key={id} aria-hidden={index < layers.size - 1}>
             {content}
-          </Animated.View>
+          </FadingLayer>
         ))}
       </GestureHandlerRootView>
     </OverlayContext>
