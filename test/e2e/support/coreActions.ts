@@ -3,12 +3,19 @@ import type { Role } from '../../../src/core/models/role';
 
 // These drive a device's services directly, to arrange a test or to operate a device without UI.
 
+/** `waitForFunction` polls on each frame by default, and a page in the background draws few. */
+export const TIMER_POLLING = { polling: 20 };
+
 export async function startRole(device: Page, role: Role, name: string) {
   await device.evaluate(({ role, name }) => window.device.services.profile.setRole(role, name), {
     role,
     name,
   });
-  await device.waitForFunction((role) => window.device.services.roles.state.phase.name === role, role);
+  await device.waitForFunction(
+    (role) => window.device.services.roles.state.phase.name === role,
+    role,
+    TIMER_POLLING,
+  );
 }
 
 /** Pairs by PIN, and returns the id of the camera on `parent`. */
@@ -21,6 +28,7 @@ export async function pairDevices(baby: Page, parent: Page) {
     ({ deviceId }) =>
       window.device.parent.discovery.state.devices.some((found) => found.deviceId === deviceId),
     offer,
+    TIMER_POLLING,
   );
   const result = await parent.evaluate(
     ({ pin, deviceId }) => window.device.parent.pairing.pairWithPin(pin, deviceId),

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { type DeviceOptionsInput, formatDeviceUrl } from '../../../dev/browser/deviceOptions';
 import { getChromiumLaunchOptions } from '../../../scripts/chromium';
+import { TIMER_POLLING } from './coreActions';
 
 /** Keeps encoding cheap. Pass `cameraFormats: undefined` for a phone's own formats. */
 const SMALL_CAMERA_FORMATS = [{ width: 320, height: 180, maxFrameRate: 10 }];
@@ -17,7 +18,8 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   baseURL: process.env.APP_URL,
-  launchOptions: [getChromiumLaunchOptions(), { scope: 'worker' }],
+  // Pages in one process share their compiled code, which halves the time to start a device.
+  launchOptions: [getChromiumLaunchOptions(['--process-per-site']), { scope: 'worker' }],
 
   consoleProblems: [
     async ({ context }, provide) => {
@@ -42,7 +44,11 @@ export const test = baseTest.extend<Fixtures>({
       });
       const page = await context.newPage();
       await page.goto(url);
-      await page.waitForFunction(() => window.device.startup.state.phase.name !== 'loading');
+      await page.waitForFunction(
+        () => window.device.startup.state.phase.name !== 'loading',
+        null,
+        TIMER_POLLING,
+      );
       return page;
     });
   },

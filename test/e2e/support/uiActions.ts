@@ -1,4 +1,4 @@
-import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { expect, type FrameLocator, type Locator, type Page } from '@playwright/test';
 import { waitForNewFrame } from './media';
 
 // These do what a user does, and find controls by their English labels.
@@ -20,8 +20,14 @@ export function getCameraVideo(parent: DeviceScreen) {
   return parent.getByTestId(/^camera-video-/).filter({ visible: true });
 }
 
+/** Only the page in front draws at the full frame rate, and a click waits for frames. */
+export async function pressControl(control: Locator, position?: { x: number; y: number }) {
+  await control.page().bringToFront();
+  await control.click({ position });
+}
+
 export async function pressButtons(device: DeviceScreen, ...names: string[]) {
-  for (const name of names) await getButton(device, name).click();
+  for (const name of names) await pressControl(getButton(device, name));
 }
 
 /** A device that lacks a permission shows the Permissions Gate next. */
@@ -38,7 +44,7 @@ export async function openPairingSheet(baby: DeviceScreen) {
 
 export async function openAddCamera(parent: DeviceScreen, tabName?: 'Nearby' | 'Scan QR') {
   await pressButtons(parent, 'Add camera');
-  if (tabName) await parent.getByRole('tab', { name: tabName }).click();
+  if (tabName) await pressControl(parent.getByRole('tab', { name: tabName }));
 }
 
 export function typePin(parent: DeviceScreen, digits: string) {
@@ -66,7 +72,7 @@ export function getCameraRow(parent: DeviceScreen, cameraName: string) {
 
 /** Opens Single View from the Camera List, and waits for its sound and picture. */
 export async function openCamera(parent: DeviceScreen, cameraName: string) {
-  await getCameraRow(parent, cameraName).click();
+  await pressControl(getCameraRow(parent, cameraName));
   await expect(getVisibleText(parent, 'Live')).toBeVisible();
   await waitForNewFrame(getCameraVideo(parent));
 }
@@ -81,13 +87,13 @@ export async function openGrid(parent: DeviceScreen, liveTileCount: number) {
 /** Starts a camera's sound from its row menu on the Camera List. */
 export async function listenToCamera(parent: DeviceScreen, cameraName: string) {
   await pressButtons(parent, `Options for ${cameraName}`);
-  await parent.getByRole('dialog', { name: cameraName, exact: true }).getByText('Listen').click();
+  await pressControl(parent.getByRole('dialog', { name: cameraName, exact: true }).getByText('Listen'));
 }
 
 /** Chooses a lens ("2×"), a quality ("Low") or a layout ("9 views"), and waits for the confirmation. */
 export async function selectOption(device: DeviceScreen, name: string) {
   const option = device.getByRole('radio', { name, exact: true });
-  await option.click();
+  await pressControl(option);
   await expect(option).toBeChecked();
 }
 
@@ -98,10 +104,11 @@ export async function moveZoomSlider(device: DeviceScreen, fraction: number) {
     ({ clientWidth, clientHeight }, fraction) => ({ x: clientWidth * fraction, y: clientHeight / 2 }),
     fraction,
   );
-  await slider.click({ position });
+  await pressControl(slider, position);
 }
 
 export async function holdTalk(parent: Page) {
+  await parent.bringToFront();
   await getButton(parent, 'Talk').hover();
   await parent.mouse.down();
   await expect(getButton(parent, 'Talking…')).toBeVisible();
