@@ -18,8 +18,7 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   baseURL: process.env.APP_URL,
-  // Pages in one process share their compiled code, which halves the time to start a device.
-  launchOptions: [getChromiumLaunchOptions(['--process-per-site']), { scope: 'worker' }],
+  launchOptions: [getChromiumLaunchOptions(), { scope: 'worker' }],
 
   consoleProblems: [
     async ({ context }, provide) => {

@@ -41,9 +41,16 @@ export async function readPicture(video: Locator) {
 
 /** Resolves when `video` presents its next frame. */
 export async function waitForNewFrame(video: Locator) {
-  await video.evaluate(
-    (element: HTMLVideoElement) => new Promise((resolve) => element.requestVideoFrameCallback(resolve)),
-  );
+  // Each attempt times out, because a reconnect replaces the element.
+  const presentsFrame = () =>
+    video.evaluate(
+      (element: HTMLVideoElement) =>
+        new Promise((resolve) => {
+          element.requestVideoFrameCallback(() => resolve(true));
+          setTimeout(() => resolve(false), 2_000);
+        }),
+    );
+  await expect.poll(presentsFrame).toBe(true);
 }
 
 export async function expectMagnification(video: Locator, expected: number) {
