@@ -1,3 +1,4 @@
+import { addStartBitrate } from '../../media/addStartBitrate';
 import { PeerLink, type PeerLinkDependencies, type Signal } from '../../media/PeerLink';
 import { setSenderEncoding, setSenderTrack } from '../../media/senderControl';
 import { readSourceCounters, type SourceCounters } from '../../media/stats';
@@ -76,7 +77,7 @@ export class ViewerMedia {
 
   private async answerOffer(sdp: string): Promise<void> {
     const { connection } = this.link;
-    await this.link.applyRemoteDescription({ type: 'offer', sdp });
+    await this.link.applyRemoteDescription({ type: 'offer', sdp: addStartBitrate(sdp) });
     const [audio, video] = connection.getTransceivers();
     if (!audio || !video) throw new Error('offer lacks an audio section followed by a video section');
     audio.direction = 'sendrecv';
