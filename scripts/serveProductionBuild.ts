@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import sirv from 'sirv';
@@ -18,8 +18,10 @@ interface ProductionServer {
 export async function serveProductionBuild(): Promise<ProductionServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'baby-monitor-web-'));
   const removeBuild = (): Promise<void> => rm(outputDirectory, { recursive: true, force: true });
+  // By default Metro uses one of two cores.
+  const workerCount = String(availableParallelism());
   const expo = spawnExpo(
-    ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--max-workers', workerCount, '--output-dir', outputDirectory],
     ['ignore', 'ignore', 'inherit'],
   );
   await once(expo, 'exit');

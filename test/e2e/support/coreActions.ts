@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 import type { Role } from '../../../src/core/models/role';
 
 // These drive a device's services directly, to arrange a test or to operate a device without UI.
@@ -6,7 +6,7 @@ import type { Role } from '../../../src/core/models/role';
 /** `waitForFunction` polls on each frame by default, and a page in the background draws few. */
 export const TIMER_POLLING = { polling: 20 };
 
-export async function startRole(device: Page, role: Role, name: string) {
+export async function startRole(device: Page | Frame, role: Role, name: string) {
   await device.evaluate(({ role, name }) => window.device.services.profile.setRole(role, name), {
     role,
     name,
@@ -19,7 +19,7 @@ export async function startRole(device: Page, role: Role, name: string) {
 }
 
 /** Pairs by PIN, and returns the id of the camera on `parent`. */
-export async function pairDevices(baby: Page, parent: Page) {
+export async function pairDevices(baby: Page | Frame, parent: Page) {
   const offer = await baby.evaluate(() => ({
     pin: window.device.baby.pairing.openOffer().pin,
     deviceId: window.device.services.profile.state.deviceId,
