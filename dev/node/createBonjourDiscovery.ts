@@ -12,7 +12,10 @@ const MAX_QUERY_DELAY_MS = 60 * 60_000;
 const txtSchema = z.record(z.string(), z.unknown()).catch({});
 
 export function createBonjourDiscovery(logger: Logger): Discovery {
-  const bonjour = new Bonjour({}, (error: unknown) => logger.logError('answerMdnsQuery', error));
+  const bonjour = new Bonjour({}, (error: NodeJS.ErrnoException) => {
+    // There is no route while the address changes. The core publishes again afterwards.
+    if (error.code !== 'ENETUNREACH') logger.logError('answerMdnsQuery', error);
+  });
   return {
     publish({ instanceName, port, txt }, onPublished) {
       const service = bonjour.publish({
@@ -35,6 +38,7 @@ export function createBonjourDiscovery(logger: Logger): Discovery {
     },
 
     browse({ onResolved, onRemoved }) {
+      // bonjour-service never queries for an address that the first answer omits. The core then uses TXT `ip`.
       function reportService({ name, port, addresses = [], txt }: Service): void {
         onResolved({ instanceName: name, port, addresses, txt: txtSchema.parse(txt) });
       }

@@ -29,7 +29,7 @@ test('the Parent Device lists a camera that Avahi publishes', async () => {
   const deviceId = randomUUID();
   const name = 'Bébé 🌙';
 
-  const txt = [`id=${deviceId}`, `name=${name}`, 'v=1'];
+  const txt = [`id=${deviceId}`, `name=${name}`, 'v=1', `ip=${host.address}`];
   avahi.startClient('avahi-publish', '--service', 'camera', '_nursery._tcp', '4000', ...txt);
 
   expect(await parent.waitForDiscoveredDevice()).toEqual({ deviceId, name, host: host.address, port: 4000 });
