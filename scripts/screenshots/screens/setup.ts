@@ -1,0 +1,64 @@
+import { chooseRole, pressButtons } from '../../../test/e2e/support/uiActions';
+import { captureState, captureVariants } from '../support/capture';
+import { acceptLoggedErrors, test } from '../support/fixtures';
+
+const UNASKED_PERMISSIONS = {
+  camera: 'undetermined',
+  microphone: 'undetermined',
+  localNetwork: 'undetermined',
+  notifications: 'undetermined',
+} as const;
+
+test('Role Choice', async ({ addDevice }) => {
+  const device = await addDevice({ operatingSystem: 'ios', permissions: UNASKED_PERMISSIONS });
+  await captureVariants(device, 'role-choice', 'What will this phone be?');
+  await chooseRole(device, 'Baby Device');
+  await captureState(device, 'permissions-baby', 'To see your baby');
+  await pressButtons(device, 'Back', 'Parent Device');
+  await captureVariants(device, 'permissions-parent', 'iOS asks for it even to play sound');
+});
+
+for (const [role, roleName] of [
+  ['baby', 'Baby Device'],
+  ['parent', 'Parent Device'],
+] as const) {
+  test(`Permissions Gate of the ${roleName}`, async ({ addDevice }) => {
+    const device = await addDevice({ operatingSystem: 'ios', permissions: UNASKED_PERMISSIONS });
+    await device.evaluate(() => {
+      window.device.platform.permissions.promptAnswers.localNetwork = new Promise((resolve) =>
+        window.addEventListener('deny', () => resolve('denied')),
+      );
+    });
+    await pressButtons(device, roleName, 'Continue');
+    await captureState(device, `permissions-${role}-waiting`, 'Waiting for your answer');
+    await device.dispatchEvent('body', 'deny');
+    await captureState(device, `permissions-${role}-denied`, 'Open Settings');
+  });
+}
+
+test('storage errors', async ({ addDevice, consoleProblems }) => {
+  const device = await addDevice();
+  const schemaVersion = await device.evaluate(() => {
+    const { database } = window.device.platform;
+    const version = Number(database.execute('PRAGMA user_version')[0]?.user_version);
+    database.execute(`PRAGMA user_version = ${version + 1}`);
+    return version;
+  });
+  await device.reload();
+  await captureState(device, 'startup-database-too-new', 'This app needs an update');
+
+  await device.evaluate(async (version) => {
+    const { database, secretStore } = window.device.platform;
+    (await database.open()).execute(`PRAGMA user_version = ${version}`);
+    secretStore.isReadable = false;
+  }, schemaVersion);
+  await pressButtons(device, 'Try again');
+  await captureState(device, 'startup-keys-unreadable', 'Your pairing keys won’t open');
+
+  await device.evaluate(() => window.device.platform.database.damageFile());
+  await pressButtons(device, 'Try again');
+  await captureState(device, 'startup-database-unreadable', 'Your saved setup won’t open');
+  await pressButtons(device, 'Erase and start over');
+  await captureState(device, 'startup-erase', 'Erase this phone’s setup?');
+  acceptLoggedErrors(consoleProblems, 'startServices');
+});
