@@ -146,7 +146,10 @@ describe('a banner', () => {
       text: 'This phone has 20% battery left',
       startFault: ({ parent }) => (parent.power.battery = LOW_BATTERY),
     },
-    { text: 'Nursery is too warm', startFault: ({ baby }) => baby.power.setThermalState('serious') },
+    {
+      text: 'Nursery: the phone is too warm',
+      startFault: ({ baby }) => baby.power.setThermalState('serious'),
+    },
     {
       text: 'Output: Speaker. Turn it up to hear your baby.',
       startFault: ({ parent }) => (parent.audioSession.output.volume = 0),

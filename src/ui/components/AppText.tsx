@@ -19,6 +19,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxFontScales[variant]}
+      // Both avoid a last line of one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

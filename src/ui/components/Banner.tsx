@@ -22,6 +22,8 @@ interface BannerProps {
 /** Opaque, so that it is legible over video. The action wraps beneath the text when the row is too narrow. */
 export function Banner({ icon, title, message, tone = 'accent', action }: BannerProps): ReactElement {
   const { isCompactWidth, isLargeText } = useLayout();
+  const isTitleOnly = message === undefined;
+  const isCrowded = isCompactWidth && isTitleOnly && action !== undefined;
   useAnnouncement(title);
   return (
     <View style={styles.banner}>
@@ -31,11 +33,12 @@ export function Banner({ icon, title, message, tone = 'accent', action }: Banner
         style={[
           layoutStyles.row,
           styles.content,
-          isCompactWidth && message === undefined && styles.narrow,
-          isLargeText && styles.fullWidth,
+          isTitleOnly && styles.narrow,
+          isCrowded && styles.crowded,
+          isLargeText && styles.wide,
         ]}
       >
-        <IconBadge icon={icon} tone={tone} size="sm" />
+        {!isCrowded && <IconBadge icon={icon} tone={tone} size="sm" />}
         <View style={layoutStyles.fill}>
           <AppText variant="control">{title}</AppText>
           {message !== undefined && (
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingVertical: spacing.xs },
-  narrow: { flexBasis: 128 },
-  fullWidth: { flexBasis: '100%' },
+  narrow: { flexBasis: 148 },
+  crowded: { flexBasis: 92, paddingLeft: spacing.xs },
+  wide: { flexBasis: 320 },
 });

@@ -5,7 +5,7 @@ import { colors, type ColorName } from '../theme/colors';
 import { layoutStyles } from '../theme/layoutStyles';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -40,7 +40,9 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const { fill, content } = VARIANT_COLORS[variant];
+  // A dimmed accent fill would look brown, and still draw the eye.
+  const isDemoted = variant === 'primary' && disabled && !isBusy;
+  const { fill, content } = VARIANT_COLORS[isDemoted ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={label}
@@ -49,7 +51,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[fill] }, style]}
       {...touchableProps}
     >
-      {isBusy ? <Spinner color={content} /> : icon && <Icon icon={icon} color={content} />}
+      {isBusy ? <Spinner color={content} /> : icon && <InlineIcon icon={icon} color={content} />}
       <AppText
         variant={isCompact ? 'control' : 'bodyStrong'}
         color={content}

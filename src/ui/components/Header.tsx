@@ -22,7 +22,8 @@ interface HeaderProps {
 export function Header({ title, titleIcon, onBack, leading, trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const [trailingWidth, setTrailingWidth] = useState<number>(sizes.control);
-  const { isLargeText } = useLayout();
+  const { isLargeText, isLandscape } = useLayout();
+  const hasTitleRow = isLargeText && !isLandscape;
   const heading = (
     <View style={styles.title}>
       {titleIcon && <Icon icon={titleIcon} color="textSecondary" />}
@@ -45,12 +46,12 @@ export function Header({ title, titleIcon, onBack, leading, trailing }: HeaderPr
         <View style={[styles.leading, { flexBasis: trailingWidth }]}>
           {leading ?? (onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />)}
         </View>
-        {!isLargeText && heading}
+        {!hasTitleRow && heading}
         <View style={styles.trailing} onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}>
           {trailing}
         </View>
       </View>
-      {isLargeText && heading}
+      {hasTitleRow && heading}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../theme/layoutStyles';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
@@ -29,12 +29,12 @@ export function ListRow({
   icon,
   isDestructive = false,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" />,
+  trailing = onPress && <InlineIcon icon={ChevronRight} color="textSecondary" />,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const content = (
     <View style={[layoutStyles.row, styles.row]}>
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      {icon && <InlineIcon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <View style={layoutStyles.fill}>
         <View style={styles.labelAndValue}>
           <AppText color={isDestructive ? 'danger' : 'textPrimary'} style={layoutStyles.shrink}>

@@ -49,5 +49,5 @@ export function MessageState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
   illustration: { alignItems: 'center' },
-  text: { gap: spacing.sm },
+  text: { gap: spacing.sm, marginBottom: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { layoutStyles } from '../theme/layoutStyles';
 import { iconSizes, radii, spacing } from '../theme/metrics';
 import { tones, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { StatusDot } from './StatusDot';
 
 const MAX_COMPACT_FONT_SCALE = 1.3;
@@ -58,7 +58,7 @@ export function Pill({
       {...viewProps}
     >
       {dotColor && <StatusDot color={dotColor} />}
-      {icon && <Icon icon={icon} color={content} size={isCompact ? COMPACT_ICON_SIZE : iconSizes.sm} />}
+      {icon && <InlineIcon icon={icon} color={content} size={isCompact ? COMPACT_ICON_SIZE : iconSizes.sm} />}
       <AppText
         variant={isCompact ? 'caption' : 'label'}
         maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}

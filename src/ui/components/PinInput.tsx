@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
+import { colors } from '../theme/colors';
 import { PinCell } from './PinCell';
 
 interface PinInputProps extends Pick<TextInputProps, 'autoFocus' | 'readOnly' | 'testID'> {
@@ -26,6 +27,7 @@ export function PinInput({ label, digitCount, isInvalid, ...inputProps }: PinInp
       autoComplete="off"
       keyboardAppearance="dark"
       rootStyle={styles.row}
+      textInputStyle={styles.hiddenInput}
       renderCell={({ index, symbol, isFocused }) => (
         <PinCell key={index} index={index} digit={symbol} isFocused={isFocused} isInvalid={isInvalid} />
       )}
@@ -33,4 +35,7 @@ export function PinInput({ label, digitCount, isInvalid, ...inputProps }: PinInp
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  hiddenInput: { color: colors.transparent },
+});

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
 import { Segment } from './Segment';
 
 const MAX_WIDE_SEGMENT_COUNT = 3;
@@ -39,6 +40,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { track, text, selectedText } = VARIANT_COLORS[variant];
+  const { isLargeText } = useLayout();
   const hasWideSegments = variant !== 'scrim' && options.length <= MAX_WIDE_SEGMENT_COUNT;
   return (
     <View role={role} aria-label={label} style={[styles.track, { backgroundColor: colors[track] }, style]}>
@@ -54,7 +56,10 @@ export function SegmentedControl<Value extends string | number>({
           isPending={option.value === pendingValue}
           disabled={disabled}
           onPress={() => onChange(option.value)}
-          style={hasWideSegments && styles.wideSegment}
+          style={[
+            hasWideSegments && styles.wideSegment,
+            variant === 'scrim' && isLargeText && styles.largeSegment,
+          ]}
         />
       ))}
     </View>
@@ -65,4 +70,5 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xxs, borderRadius: radii.card },
   // Short labels get equal widths, and a long label still gets the width that it needs.
   wideSegment: { minWidth: 76 },
+  largeSegment: { minWidth: sizes.button },
 });

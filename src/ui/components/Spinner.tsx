@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
 
 interface SpinnerProps {
@@ -9,5 +9,9 @@ interface SpinnerProps {
 
 /** Decorative: the adjacent text says what is in progress. */
 export function Spinner({ color = 'accent', size = 'small' }: SpinnerProps): ReactElement {
-  return <ActivityIndicator aria-hidden color={colors[color]} size={size} />;
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={colors[color]} size={size} />
+    </View>
+  );
 }

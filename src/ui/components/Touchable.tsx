@@ -4,12 +4,15 @@ import { opacities, sizes } from '../theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** False while a held control shows its own active state. */
+  isDimmedOnPress?: boolean;
 }
 
 /** The base of every control: a role, the minimum target size, and the pressed and disabled states. */
 export function Touchable({
   role = 'button',
   disabled,
+  isDimmedOnPress = true,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -18,7 +21,12 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && isDimmedOnPress && styles.pressed,
+        isDimmed && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );

@@ -19,7 +19,8 @@ export type Routes = {
   Grid: undefined;
   SingleView: { cameraId: string };
   Activity: { cameraId: string };
-  Premium: undefined;
+  /** `requestedCameraId` is a camera over the free limit, which starts once Premium is owned. */
+  Premium: { requestedCameraId: string } | undefined;
 
   Settings: undefined;
   Language: undefined;

@@ -8,8 +8,13 @@ import { Banner } from '../components/Banner';
 import { useStackNavigation } from '../navigation/Stack';
 import { useRoleServices } from './useRoleServices';
 
+interface NightCheckBannerProps {
+  /** False on a locked view, where only a failing item shows. */
+  hasAction?: boolean;
+}
+
 /** After the first pairing, offers the night check until it is opened, and names the first item that fails. */
-export function NightCheckBanner(): ReactElement | null {
+export function NightCheckBanner({ hasAction = true }: NightCheckBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const services = useRoleServices();
@@ -23,9 +28,9 @@ export function NightCheckBanner(): ReactElement | null {
   const failedItem = items.find(({ result }) => result === 'failed');
   if (failedItem) {
     const title = t(`settings.nightCheck.items.${failedItem.name}.problem`);
-    return <Banner icon={TriangleAlert} title={title} action={action} />;
+    return <Banner icon={TriangleAlert} title={title} action={hasAction ? action : undefined} />;
   }
-  return hasBeenSeen ? null : (
+  return hasBeenSeen || !hasAction ? null : (
     <Banner icon={MoonStar} title={t('settings.nightCheck.offer')} action={action} />
   );
 }

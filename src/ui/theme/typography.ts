@@ -7,7 +7,7 @@ function createTextStyle(fontFamily: keyof typeof fonts, fontSize: number, lineH
 
 export const typography = {
   clock: createTextStyle('Fraunces_500Medium', 92, 104),
-  display: createTextStyle('Fraunces_500Medium', 32, 38),
+  display: createTextStyle('Fraunces_500Medium', 32, 40),
   title: createTextStyle('Fraunces_500Medium', 24, 30),
   digit: createTextStyle('Figtree_600SemiBold', 30, 36),
   headline: createTextStyle('Figtree_600SemiBold', 19, 24),

@@ -146,7 +146,7 @@ describe.each(['foreground', 'background'])('with the parent app in the %s', (ap
     expect(platform.audioSession.chimeCount).toBe(1);
     expect(platform.webRtc.getReception().isAudible).toBe(true);
     expect(platform.notifier.history.map(({ title }) => title)).toEqual(
-      getExpectedTitles('Nursery is too warm'),
+      getExpectedTitles('Nursery: the phone is too warm'),
     );
   });
 

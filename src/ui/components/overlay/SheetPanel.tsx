@@ -7,6 +7,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { colors } from '../../theme/colors';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { durationsMs, radii, sizes, spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useAnnouncement } from '../useAnnouncement';
@@ -24,6 +25,7 @@ interface SheetPanelProps {
 /** The surface of a sheet: slides in, and closes when its title is dragged down. */
 export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompactWidth } = useLayout();
   const offset = useSharedValue(INITIAL_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
@@ -43,7 +45,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
-          <AppText role="heading" variant="title" align="center">
+          <AppText role="heading" variant={isCompactWidth ? 'headline' : 'title'} align="center">
             {title}
           </AppText>
         </View>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OverlayHost } from '../../components/OverlayHost';
 import { useBabyServices } from '../../contexts';
-import { NavigationRoot, screenOptions } from '../../navigation/NavigationRoot';
+import { NavigationRoot } from '../../navigation/NavigationRoot';
 import { Stack } from '../../navigation/Stack';
+import { useScreenOptions } from '../../navigation/useScreenOptions';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { renderSettingsScreens } from '../settings/renderSettingsScreens';
 import { BabyHomeScreen } from './home/BabyHomeScreen';
@@ -13,6 +14,7 @@ import { useActiveLayer } from './layers/useActiveLayer';
 import { ViewerAnnouncer } from './viewers/ViewerAnnouncer';
 
 export function BabyRoot(): ReactElement {
+  const screenOptions = useScreenOptions();
   const { screen } = useBabyServices();
   const activeLayer = useActiveLayer();
 

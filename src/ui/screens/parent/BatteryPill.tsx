@@ -14,6 +14,7 @@ interface BatteryPillProps {
   cameraId: string;
   /** `scrim` over video, where only the percentage fits. */
   variant?: 'raised' | 'scrim';
+  isCompact?: boolean;
 }
 
 function getLevelIcon(batteryLevel: number): LucideIcon {
@@ -22,7 +23,11 @@ function getLevelIcon(batteryLevel: number): LucideIcon {
 }
 
 /** The Baby Device's battery. It is hidden unless the camera is live, because the last report may be outdated. */
-export function BatteryPill({ cameraId, variant = 'raised' }: BatteryPillProps): ReactElement | null {
+export function BatteryPill({
+  cameraId,
+  variant = 'raised',
+  isCompact,
+}: BatteryPillProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const link = useMonitorState(cameraId)?.link;
@@ -42,6 +47,7 @@ export function BatteryPill({ cameraId, variant = 'raised' }: BatteryPillProps):
       icon={isCharging ? BatteryCharging : getLevelIcon(batteryLevel)}
       tone={isLow ? 'accent' : 'neutral'}
       variant={variant}
+      isCompact={isCompact}
     />
   );
 }

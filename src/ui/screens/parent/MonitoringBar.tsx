@@ -35,7 +35,8 @@ interface MonitoringBarProps {
 export function MonitoringBar({ excludedCameraIds = [] }: MonitoringBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { monitoring } = useParentServices();
-  const { isCompactWidth, isLargeText } = useLayout();
+  const { isCompactWidth, isLargeText, isLandscape } = useLayout();
+  const isRow = !isLargeText || isLandscape;
   const cameras = useMonitoredCameras().filter(({ id }) => !excludedCameraIds.includes(id));
   const summary = summarizeMonitoring(cameras);
   const isFocused = useIsFocused();
@@ -45,10 +46,10 @@ export function MonitoringBar({ excludedCameraIds = [] }: MonitoringBarProps): R
   return (
     <View
       testID="monitoring-bar"
-      style={[styles.bar, !isLargeText && layoutStyles.row, summary.condition === 'fault' && styles.fault]}
+      style={[styles.bar, isRow && layoutStyles.row, summary.condition === 'fault' && styles.fault]}
     >
       {!isCompactWidth && !isLargeText && <ConditionIndicator {...summary} />}
-      <View style={!isLargeText && layoutStyles.fill}>
+      <View style={isRow && layoutStyles.fill}>
         <SummaryText summary={summary} />
         <MutedNote cameras={cameras} />
       </View>

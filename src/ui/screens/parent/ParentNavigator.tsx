@@ -1,10 +1,12 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSnapshot } from 'valtio';
 import { OverlayHost } from '../../components/OverlayHost';
 import { useParentServices } from '../../contexts';
-import { NavigationRoot, screenOptions } from '../../navigation/NavigationRoot';
+import { NavigationRoot } from '../../navigation/NavigationRoot';
 import { Stack, type Routes } from '../../navigation/Stack';
+import { useScreenOptions } from '../../navigation/useScreenOptions';
 import { renderSettingsScreens } from '../settings/renderSettingsScreens';
 import { ActivityScreen } from './activity/ActivityScreen';
 import { AddCameraScreen } from './addCamera/AddCameraScreen';
@@ -16,6 +18,8 @@ import { SingleViewScreen } from './singleView/SingleViewScreen';
 
 /** The Parent Device's screens. The core starts monitoring and video from the stack that this reports. */
 export function ParentNavigator(): ReactElement {
+  const screenOptions = useScreenOptions();
+  const isMotionReduced = useReducedMotion();
   const { liveView } = useParentServices();
   const { isLocked, isNightMode } = useSnapshot(liveView.state);
   const navigationRef = useNavigationContainerRef<Routes>();
@@ -50,7 +54,7 @@ export function ParentNavigator(): ReactElement {
           <Stack.Screen
             name="Premium"
             component={PremiumScreen}
-            options={{ animation: 'slide_from_bottom' }}
+            options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           />
           {renderSettingsScreens('parent')}
         </Stack.Navigator>

@@ -36,7 +36,7 @@ export function SwapCameraSheet({ cameraId, onClose }: SwapCameraSheetProps): Re
 
   function openPremium(): void {
     onClose();
-    navigation.navigate('Premium');
+    navigation.navigate('Premium', { requestedCameraId: cameraId });
   }
 
   return (

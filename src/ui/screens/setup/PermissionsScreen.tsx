@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/Stack';
+import { layoutStyles } from '../../theme/layoutStyles';
+import { spacing } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { PageHeader } from '../settings/PageHeader';
 import { useOpenSystemSettings } from '../settings/useOpenSystemSettings';
 import { PermissionCard } from './PermissionCard';
@@ -14,10 +18,14 @@ export function PermissionsScreen({ route }: ScreenProps<'Permissions'>): ReactE
   const { t } = useTranslation();
   const openSystemSettings = useOpenSystemSettings();
   const { items, isRequesting, isBlocked, canPrompt, requestPermissions } = usePermissionGate(role);
+  const { isCompactHeight, isLargeText, isPhoneLandscape } = useLayout();
+  const isCompact = isCompactHeight || isLargeText;
+  const hasTwoColumns = isPhoneLandscape && !isLargeText;
   const needsSettings = isBlocked && !isRequesting;
   return (
     <Screen
       header={<PageHeader />}
+      contentStyle={hasTwoColumns && styles.twoColumns}
       footer={
         <>
           {needsSettings && (
@@ -34,13 +42,24 @@ export function PermissionsScreen({ route }: ScreenProps<'Permissions'>): ReactE
         </>
       }
     >
-      <AppText role="heading" variant="display">
-        {items.length === 2 ? t('setup.permissions.titleForTwo') : t('setup.permissions.titleForThree')}
-      </AppText>
-      <AppText color="textSecondary">{t(`setup.permissions.intro.${role}`)}</AppText>
-      {items.map((item) => (
-        <PermissionCard key={item.name} {...item} />
-      ))}
+      <View style={[styles.heading, hasTwoColumns && layoutStyles.fill]}>
+        <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
+          {items.length === 2 ? t('setup.permissions.titleForTwo') : t('setup.permissions.titleForThree')}
+        </AppText>
+        <AppText color="textSecondary">{t(`setup.permissions.intro.${role}`)}</AppText>
+      </View>
+      <View style={[styles.cards, hasTwoColumns && styles.wideColumn]}>
+        {items.map((item) => (
+          <PermissionCard key={item.name} {...item} />
+        ))}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.md },
+  cards: { gap: spacing.md },
+  twoColumns: { flexDirection: 'row' },
+  wideColumn: { flex: 2 },
+});

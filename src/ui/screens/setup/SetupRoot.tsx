@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import { useAppServices } from '../../contexts';
-import { NavigationRoot, screenOptions } from '../../navigation/NavigationRoot';
+import { NavigationRoot } from '../../navigation/NavigationRoot';
 import { Stack } from '../../navigation/Stack';
+import { useScreenOptions } from '../../navigation/useScreenOptions';
 import { PermissionsScreen } from './PermissionsScreen';
 import { RoleChoiceScreen } from './RoleChoiceScreen';
 
 export function SetupRoot(): ReactElement {
+  const screenOptions = useScreenOptions();
   const { role } = useSnapshot(useAppServices().profile.state);
   const gateRoutes = role ? [{ name: 'Permissions', params: { role } }] : [];
   return (

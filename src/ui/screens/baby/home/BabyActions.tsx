@@ -8,30 +8,32 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useAppServices, useBabyServices } from '../../../contexts';
 import { spacing } from '../../../theme/metrics';
+import { useLayout } from '../../../theme/useLayout';
 
 /** Pair is the primary action until the first pairing, and Dim screen after it. */
 export function BabyActions(): ReactElement {
   const { t } = useTranslation();
   const { pairing, pairedParents, screen } = useBabyServices();
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
+  const { isCompactWidth } = useLayout();
   const isPaired = useSnapshot(pairedParents.state).devices.length > 0;
   return (
     <>
       <View style={styles.buttons}>
         <Button
           label={t('baby.pair')}
-          icon={QrCode}
+          icon={isCompactWidth ? undefined : QrCode}
           variant={isPaired ? 'secondary' : 'primary'}
           disabled={!isOnWifi}
           onPress={() => pairing.openOffer()}
-          style={styles.pairButton}
+          style={styles.button}
         />
         <Button
           label={t('baby.dimScreen')}
-          icon={Moon}
+          icon={isCompactWidth ? undefined : Moon}
           variant={isPaired ? 'primary' : 'secondary'}
           onPress={() => screen.setDimmed(true)}
-          style={styles.dimButton}
+          style={styles.button}
         />
       </View>
       {!isPaired && isOnWifi && (
@@ -45,7 +47,5 @@ export function BabyActions(): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // The shorter label takes most of the spare width, which evens out the two buttons.
-  pairButton: { flexGrow: 8 },
-  dimButton: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '42%' },
 });

@@ -12,12 +12,15 @@ import { useAppServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../../theme/metrics';
+import { maxFontScales } from '../../../theme/typography';
+import { useLayout } from '../../../theme/useLayout';
 import { DeviceNameSheet } from '../../settings/DeviceNameSheet';
 
 export function BabyHomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { name } = useSnapshot(useAppServices().profile.state);
+  const { isCompactWidth, isLargeText } = useLayout();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <View style={[layoutStyles.row, styles.header]}>
@@ -26,7 +29,12 @@ export function BabyHomeHeader(): ReactElement {
         onPress={() => setIsRenaming(true)}
         style={styles.nameButton}
       >
-        <AppText variant="title" numberOfLines={2} style={layoutStyles.shrink}>
+        <AppText
+          variant={isCompactWidth || isLargeText ? 'headline' : 'title'}
+          maxFontSizeMultiplier={maxFontScales.title}
+          numberOfLines={2}
+          style={layoutStyles.shrink}
+        >
           {name}
         </AppText>
         <Icon icon={Pencil} color="textSecondary" size={iconSizes.sm} />

@@ -17,7 +17,7 @@ import { ControlPanel } from './ControlPanel';
 const SIDE_PANEL_WIDTH = 330;
 
 export function BabyHomeScreen(): ReactElement {
-  const { isLandscape } = useLayout();
+  const { isLandscape, isLargeText } = useLayout();
   const { offer } = useSnapshot(useBabyServices().pairing.state);
   return (
     <Screen
@@ -35,8 +35,14 @@ export function BabyHomeScreen(): ReactElement {
         >
           <BabyBanners />
           <CameraStateMessage />
-          {!isLandscape && <ControlPanel />}
+          {/* With large text a pinned panel would leave no room for the banners. */}
+          {!isLandscape && isLargeText && <ControlPanel />}
         </ScrollView>
+        {!isLandscape && !isLargeText && (
+          <View style={[layoutStyles.column, styles.bottomPanel]}>
+            <ControlPanel />
+          </View>
+        )}
       </View>
       {isLandscape && (
         <ScrollView
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   indicator: { marginHorizontal: spacing.screen },
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  bottomPanel: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxWidth: '50%' },
   sideContent: { flexGrow: 1, paddingRight: spacing.screen, paddingBottom: spacing.md },
 });

@@ -5,15 +5,20 @@ import { useSnapshot } from 'valtio';
 import { Button } from '../../../components/Button';
 import { useAppServices, useBabyServices } from '../../../contexts';
 
-export function NewPinButton({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
+interface NewPinButtonProps {
+  variant: 'primary' | 'secondary';
+  isCompact?: boolean;
+}
+
+export function NewPinButton(props: NewPinButtonProps): ReactElement {
   const { t } = useTranslation();
   const { pairing } = useBabyServices();
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
   return (
     <Button
+      {...props}
       label={t('baby.pairing.newPin')}
       icon={RefreshCw}
-      variant={variant}
       disabled={!isOnWifi}
       onPress={() => pairing.openOffer()}
     />

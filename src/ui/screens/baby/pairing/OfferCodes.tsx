@@ -19,12 +19,15 @@ export function OfferCodes({ offer }: { offer: OpenOffer }): ReactElement {
     <View style={styles.columns}>
       <View style={styles.mainColumn}>
         <PinDisplay testID="pairing-pin" label={t('baby.pairing.pin')} pin={offer.pin} />
-        <OfferCountdown key={offer.expiresAt} expiresAt={offer.expiresAt} />
+        <View style={styles.countdownRow}>
+          <OfferCountdown key={offer.expiresAt} expiresAt={offer.expiresAt} />
+          {isCompactHeight && <NewPinButton variant="secondary" isCompact />}
+        </View>
         {!hasTwoColumns && qrCode}
         <DiscoveryStatus />
-        <NewPinButton variant="secondary" />
+        {!isCompactHeight && <NewPinButton variant="secondary" />}
       </View>
-      {hasTwoColumns && qrCode}
+      {hasTwoColumns && <View>{qrCode}</View>}
     </View>
   );
 }
@@ -32,4 +35,11 @@ export function OfferCodes({ offer }: { offer: OpenOffer }): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.screen },
   mainColumn: { flex: 1, gap: spacing.md },
+  countdownRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    gap: spacing.sm,
+  },
 });

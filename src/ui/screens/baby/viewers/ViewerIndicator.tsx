@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { colors } from '../../../theme/colors';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
@@ -16,7 +16,7 @@ export function ViewerIndicator({ style }: { style?: StyleProp<ViewStyle> }): Re
     <View accessible testID="viewer-indicator" style={[styles.indicator, style]}>
       {lines.map(({ icon, tone, label, names }) => (
         <View key={label} style={styles.line}>
-          <Icon icon={icon} color={tones[tone].main} />
+          <InlineIcon icon={icon} color={tones[tone].main} />
           <AppText variant="detail" color="textSecondary" style={layoutStyles.shrink}>
             <AppText variant="label">{label}</AppText>
             {names !== '' && NAME_SEPARATOR + names}

@@ -39,7 +39,7 @@ export function PairingStep({ title, onPaired }: PairingStepProps): ReactElement
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
-  const { isPhoneLandscape, isLargeText } = useLayout();
+  const { isPhoneLandscape } = useLayout();
   const [{ method, device }, setSelection] = useState<Selection>({ method: 'pin' });
   useProbing('pairing');
   useAndroidBack(goBack, isFocused && device !== undefined);
@@ -57,7 +57,6 @@ export function PairingStep({ title, onPaired }: PairingStepProps): ReactElement
     return <NearbyTab onSelect={(selectedDevice) => setSelection({ method, device: selectedDevice })} />;
   }
 
-  const hasTabsInHeader = isPhoneLandscape && !isLargeText;
   const tabs = (
     <SegmentedControl
       role="tablist"
@@ -66,17 +65,17 @@ export function PairingStep({ title, onPaired }: PairingStepProps): ReactElement
       value={method}
       disabled={!isOnWifi}
       onChange={(value) => setSelection({ method: value })}
-      style={hasTabsInHeader && styles.headerTabs}
+      style={isPhoneLandscape && styles.headerTabs}
     />
   );
-  const header = hasTabsInHeader ? (
+  const header = isPhoneLandscape ? (
     <Header onBack={goBack} trailing={tabs} />
   ) : (
     <Header title={title} onBack={goBack} />
   );
   return (
     <Screen header={header}>
-      {!hasTabsInHeader && tabs}
+      {!isPhoneLandscape && tabs}
       {renderTab()}
     </Screen>
   );

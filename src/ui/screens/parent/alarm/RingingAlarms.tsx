@@ -14,8 +14,8 @@ import { useLayout } from '../../../theme/useLayout';
 import { StopCameraButton } from './StopCameraButton';
 import { useAlarms } from './useAlarms';
 
-/** Keeps the whole camera name above the buttons. */
-const MAX_TITLE_SCALE = 1.4;
+/** Keeps the camera name and the cause above the buttons. */
+const MAX_TEXT_SCALE = 1.4;
 
 export function RingingAlarms({ hasButtons }: { hasButtons: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function RingingAlarms({ hasButtons }: { hasButtons: boolean }): ReactEle
           {!isLargeText && <AlarmIcon />}
           <AppText
             variant={isCompactHeight ? 'headline' : 'title'}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={layoutStyles.fill}
           >
             {title}
@@ -52,7 +52,11 @@ export function RingingAlarms({ hasButtons }: { hasButtons: boolean }): ReactEle
         {alarms.map((alarm) => (
           <View key={alarm.cameraId} style={styles.alarm}>
             {alarms.length > 1 && <AppText variant="bodyStrong">{alarm.cameraName}</AppText>}
-            <AppText variant={isCompactHeight || !isStopPinned ? 'detail' : 'body'} color="textSecondary">
+            <AppText
+              variant={isCompactHeight || !isStopPinned ? 'detail' : 'body'}
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
               {alarm.message}
             </AppText>
             {hasButtons && !isStopPinned && <StopCameraButton alarm={alarm} variant="scrim" />}

@@ -1,9 +1,7 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { IconBadge } from '../../../components/IconBadge';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { layoutStyles } from '../../../theme/layoutStyles';
@@ -19,7 +17,7 @@ const MAX_HEIGHT_FRACTION = 0.25;
 export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
-  const { height, isCompactWidth, isLargeText } = useLayout();
+  const { height, isLargeText } = useLayout();
   const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const { alarms } = useAlarms();
   return (
@@ -30,15 +28,18 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
       contentContainerStyle={[layoutStyles.column, styles.content]}
     >
       {alarms.map((alarm) => (
-        <View key={alarm.cameraId} style={layoutStyles.row}>
-          {!isLargeText && !isCompactWidth && <IconBadge icon={BellOff} tone="danger" size="sm" />}
-          <View accessible style={layoutStyles.fill}>
+        <View key={alarm.cameraId} style={isLargeText ? styles.stacked : layoutStyles.row}>
+          <View accessible style={!isLargeText && layoutStyles.fill}>
             <AppText variant="control">{t('alarm.title', { name: alarm.cameraName })}</AppText>
             <AppText variant="detail" color="textSecondary">
               {t('alarm.silenced', { countdown: formatCountdown(alarm.silencedUntil - currentTime) })}
             </AppText>
           </View>
-          {hasButtons && <StopCameraButton alarm={alarm} variant="scrim" hasShortLabel />}
+          {hasButtons && (
+            <View style={!isLargeText && styles.button}>
+              <StopCameraButton alarm={alarm} variant="scrim" hasShortLabel />
+            </View>
+          )}
         </View>
       ))}
     </ScrollView>
@@ -47,4 +48,6 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
+  stacked: { gap: spacing.sm },
+  button: { maxWidth: '45%' },
 });

@@ -7,7 +7,7 @@ import type { DisplayedAlarm } from './useAlarms';
 interface StopCameraButtonProps {
   alarm: DisplayedAlarm;
   variant: 'plain' | 'scrim';
-  /** Shows "Stop" alone, beside text that names the camera. */
+  /** Omits the camera's name, beside text that has it. */
   hasShortLabel?: boolean;
 }
 
@@ -23,7 +23,7 @@ export function StopCameraButton({
     <Button
       isCompact
       variant={variant}
-      label={hasShortLabel ? t('common.stop') : fullLabel}
+      label={hasShortLabel ? t('alarm.stopUnnamed') : fullLabel}
       aria-label={fullLabel}
       onPress={() => monitoring.stopMonitoring(alarm.cameraId)}
     />

@@ -10,13 +10,15 @@ import { radii, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 
 const STEPS = ['openApp', 'chooseRole', 'enterPin'] as const;
+/** Keeps each number's circle round. */
+const MAX_NUMBER_SCALE = 1.4;
 
 export function EmptyCameraList(): ReactElement {
   const { t } = useTranslation();
-  const { isCompactHeight, isPhoneLandscape } = useLayout();
+  const { isCompactHeight, isLargeText, isPhoneLandscape } = useLayout();
   return (
     <View style={[styles.container, isPhoneLandscape && layoutStyles.row]}>
-      <MoonIllustration width={isCompactHeight ? 160 : 260} />
+      <MoonIllustration width={isCompactHeight || isLargeText ? 160 : 260} />
       <View style={[styles.instructions, isPhoneLandscape && layoutStyles.fill]}>
         <AppText role="heading" variant="title" align="center">
           {t('cameras.empty.title')}
@@ -35,7 +37,7 @@ function Step({ stepNumber, text }: { stepNumber: number; text: string }): React
   return (
     <View accessible style={layoutStyles.row}>
       <View style={[layoutStyles.center, styles.stepNumber]}>
-        <AppText variant="label" color="accent">
+        <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_NUMBER_SCALE}>
           {stepNumber}
         </AppText>
       </View>

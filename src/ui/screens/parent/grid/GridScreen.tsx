@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { Screen } from '../../../components/Screen';
 import { useParentServices } from '../../../contexts';
 import type { ScreenProps } from '../../../navigation/Stack';
-import { layoutStyles } from '../../../theme/layoutStyles';
 import { useLayout } from '../../../theme/useLayout';
 import { LiveHeader } from '../live/LiveHeader';
 import { useHasControls } from '../live/useHasControls';
+import { FloatingGridToolbar } from './FloatingGridToolbar';
 import { GridNotices } from './GridNotices';
-import { GridSidebar } from './GridSidebar';
 import { GridToolbar } from './GridToolbar';
 import { TileGrid } from './TileGrid';
 
@@ -32,15 +30,11 @@ export function GridScreen({ navigation }: ScreenProps<'Grid'>): ReactElement | 
     <Screen
       layout="fill"
       header={!isLandscape && <LiveHeader title={t('monitor.grid.title')} onStop={stopCameras} />}
-      contentStyle={isLandscape && styles.row}
     >
-      <View style={layoutStyles.fill}>
-        <TileGrid />
-        <GridNotices />
-      </View>
-      {hasControls && (isLandscape ? <GridSidebar onStop={stopCameras} /> : <GridToolbar />)}
+      <TileGrid />
+      <GridNotices />
+
+      {hasControls && (isLandscape ? <FloatingGridToolbar onStop={stopCameras} /> : <GridToolbar />)}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

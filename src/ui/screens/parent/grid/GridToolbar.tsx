@@ -9,7 +9,7 @@ export function GridToolbar(): ReactElement {
   return (
     <View style={[layoutStyles.column, styles.toolbar]}>
       <View style={layoutStyles.fill}>
-        <LayoutPicker variant="surface" />
+        <LayoutPicker />
       </View>
       <NightAndLockActions variant="surface" />
     </View>

@@ -13,25 +13,13 @@ import { useLayout } from '../../../theme/useLayout';
 
 const SIZE_ICONS: Record<GridSize, LucideIcon> = { 1: Square, 2: Rows2, 4: Grid2x2, 9: Grid3x3 };
 
-interface LayoutPickerProps {
-  variant: 'surface' | 'inset';
-  onSelect?: () => void;
-}
-
-export function LayoutPicker({ variant, onSelect }: LayoutPickerProps): ReactElement {
+export function LayoutPicker(): ReactElement {
   const { t } = useTranslation();
   const { grid } = useParentServices();
   const { size } = useSnapshot(grid.state);
   const { isLargeText } = useLayout();
-
-  function selectSize(selectedSize: GridSize): void {
-    grid.setSize(selectedSize);
-    onSelect?.();
-  }
-
   return (
     <SegmentedControl
-      variant={variant}
       label={t('monitor.grid.layout')}
       options={GRID_SIZES.map((value) => ({
         value,
@@ -40,7 +28,7 @@ export function LayoutPicker({ variant, onSelect }: LayoutPickerProps): ReactEle
         accessibilityLabel: t('monitor.grid.views', { count: value }),
       }))}
       value={size}
-      onChange={selectSize}
+      onChange={(selectedSize) => grid.setSize(selectedSize)}
     />
   );
 }

@@ -11,6 +11,7 @@ import { colors } from '../../../theme/colors';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, radii, spacing } from '../../../theme/metrics';
 import { pictureStyles } from '../live/pictureStyles';
+import { useHasControls } from '../live/useHasControls';
 import { SoundMeter } from '../sound/SoundMeter';
 import { useMuteToggle } from '../sound/useMuteToggle';
 import { useMonitorState } from '../useMonitorState';
@@ -34,6 +35,7 @@ export function TileFooter({
 }: TileFooterProps): ReactElement {
   const { t } = useTranslation();
   const { isMuted, actionLabel, toggleMute } = useMuteToggle(cameraId);
+  const hasControls = useHasControls();
   const isLive = useMonitorState(cameraId)?.link.status === 'live';
   return (
     <View style={[pictureStyles.buttons, styles.footer]}>
@@ -43,7 +45,9 @@ export function TileFooter({
         style={[styles.target, layoutStyles.shrink]}
       >
         <Pill variant="scrim" label={cameraName} numberOfLines={1} isCompact={size !== 'large'}>
-          {size !== 'small' && <Icon icon={ChevronDown} color="textSecondary" size={iconSizes.sm} />}
+          {hasControls && size !== 'small' && (
+            <Icon icon={ChevronDown} color="textSecondary" size={iconSizes.sm} />
+          )}
         </Pill>
       </Touchable>
       {isLive && (

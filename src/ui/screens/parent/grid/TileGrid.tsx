@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { PixelRatio, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
-import { layoutStyles } from '../../../theme/layoutStyles';
+import { colors } from '../../../theme/colors';
 import { getGridShape, getTileStyle } from '../live/tileGeometry';
 import { useMeasuredSize } from '../live/useMeasuredSize';
 import { CameraTile } from './CameraTile';
@@ -30,7 +30,7 @@ export function TileGrid(): ReactElement {
   }, [liveView, shorterSide]);
 
   return (
-    <View onLayout={handleLayout} style={layoutStyles.fill}>
+    <View onLayout={handleLayout} style={styles.grid}>
       {slots.map((cameraId, tileIndex) => {
         const tileProps = { size: tileSize, onChooseCamera: () => setPickerTileIndex(tileIndex) };
         return (
@@ -53,3 +53,6 @@ export function TileGrid(): ReactElement {
     </View>
   );
 }
+
+// The background shows in the gaps, and separates the black bars of adjacent pictures.
+const styles = StyleSheet.create({ grid: { flex: 1, backgroundColor: colors.surfaceRaised } });

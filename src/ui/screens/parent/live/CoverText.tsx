@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconBadge } from '../../../components/IconBadge';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../../theme/metrics';
 import { tones } from '../../../theme/tones';
 import { MAX_COVER_FONT_SCALE, type CoverLayout } from './getCoverLayout';
@@ -18,11 +19,14 @@ interface CoverTextProps {
 
 export function CoverText({ cameraId, state, layout }: CoverTextProps): ReactElement {
   const { icon, tone, title, description } = useCoverContent(cameraId, state);
-  const { hasIcon, hasDescription, hasActions, isLarge, isNarrow } = layout;
+  const { hasIcon, hasDescription, hasActions, hasSideActions, isLarge, isNarrow } = layout;
   // Connection changes are announced for all cameras at the root.
   useAnnouncement(state === 'paused' ? title : null);
   return (
-    <View accessible style={[styles.text, hasDescription && styles.inset]}>
+    <View
+      accessible
+      style={[styles.text, hasDescription && styles.inset, hasSideActions && layoutStyles.shrink]}
+    >
       {hasActions && <IconBadge icon={icon} tone={tone} size={isLarge ? 'md' : 'sm'} />}
       {hasIcon && !hasActions && <Icon icon={icon} color={tones[tone].main} size={iconSizes.lg} />}
       <AppText

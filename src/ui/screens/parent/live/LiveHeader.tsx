@@ -31,7 +31,9 @@ export function LiveHeader({ title, onStop }: { title: string; onStop: () => voi
     <Header
       title={title}
       onBack={() => navigation.goBack()}
-      trailing={<Button isCompact variant="surface" label={t('common.stop')} onPress={onStop} />}
+      trailing={
+        hasControls && <Button isCompact variant="surface" label={t('common.stop')} onPress={onStop} />
+      }
     />
   );
 }

@@ -20,12 +20,15 @@ export function PictureMessage({ cameraId, state, actions }: PictureMessageProps
   const [size, handleLayout] = useMeasuredSize();
   const layout = getCoverLayout(size ?? window, window.fontScale);
   return (
-    <View onLayout={handleLayout} style={[layoutStyles.center, styles.message]}>
+    <View
+      onLayout={handleLayout}
+      style={[layoutStyles.center, styles.message, layout.hasSideActions && styles.row]}
+    >
       {state === 'waiting' && <WaitingIndicator cameraId={cameraId} hasDescription={layout.hasDescription} />}
       {isPictureCovered(state) && (
         <>
           <CoverText cameraId={cameraId} state={state} layout={layout} />
-          {layout.hasActions && actions}
+          {(layout.hasActions || layout.hasSideActions) && actions}
         </>
       )}
     </View>
@@ -34,4 +37,5 @@ export function PictureMessage({ cameraId, state, actions }: PictureMessageProps
 
 const styles = StyleSheet.create({
   message: { flex: 1, gap: spacing.md, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row' },
 });

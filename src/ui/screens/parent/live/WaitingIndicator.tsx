@@ -30,5 +30,5 @@ export function WaitingIndicator({ cameraId, hasDescription }: WaitingIndicatorP
 }
 
 const styles = StyleSheet.create({
-  indicator: { alignItems: 'center', gap: spacing.md, pointerEvents: 'none' },
+  indicator: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm, pointerEvents: 'none' },
 });

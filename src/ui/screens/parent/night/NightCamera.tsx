@@ -17,6 +17,8 @@ import { useMonitorState } from '../useMonitorState';
 import { NightLabel } from './NightLabel';
 
 const WIDTH = 264;
+/** Keeps two cameras side by side in landscape. */
+const MAX_WIDTH_SCALE = 1.25;
 const METER_BAR_COUNT = 36;
 
 const TITLE_COLORS = {
@@ -40,7 +42,14 @@ export function NightCamera({
   const condition = isLive ? camera.sound.status : 'notHeard';
   const statusText = getCameraStatusText(t, camera.link);
   return (
-    <View accessible style={[styles.camera, { width: WIDTH * fontScale }, !isCompact && styles.spacious]}>
+    <View
+      accessible
+      style={[
+        styles.camera,
+        { width: WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) },
+        !isCompact && styles.spacious,
+      ]}
+    >
       <AppText color={TITLE_COLORS[condition]} align="center">
         {t(`night.camera.${condition}`, { name: camera.name })}
       </AppText>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../../theme/metrics';
 
@@ -15,7 +15,7 @@ interface NightLabelProps {
 export function NightLabel({ text, icon, color = 'nightAccent' }: NightLabelProps): ReactElement {
   return (
     <View style={[layoutStyles.center, styles.label]}>
-      {icon && <Icon icon={icon} color={color} size={iconSizes.sm} />}
+      {icon && <InlineIcon icon={icon} color={color} size={iconSizes.sm} />}
       <AppText variant="detail" color={color} style={layoutStyles.shrink}>
         {text}
       </AppText>

@@ -28,6 +28,7 @@ export function NightLayer(): ReactElement {
     .monitors.filter(({ video }) => video.status !== 'off')
     .map(({ cameraId }) => cameraId);
   const hasPictures = videoCameraIds.length > 0;
+  const isAnyLive = cameras.some(({ link }) => link.status === 'live');
   const isSpaceLimited = hasPictures || isRinging || (isCompactHeight && isLargeText);
   const maxCamerasWithLargeClock = isCompactHeight ? 2 : 4;
   useAndroidBack(() => liveView.setNightMode(false), !isLocked);
@@ -57,7 +58,7 @@ export function NightLayer(): ReactElement {
             </View>
           </Pressable>
         </ScrollView>
-        {!isRinging && <NightFooter hasHint={!hasPictures} />}
+        {!isRinging && <NightFooter hasHint={isAnyLive && !hasPictures} />}
       </View>
     </SafeAreaView>
   );

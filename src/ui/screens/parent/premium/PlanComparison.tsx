@@ -64,10 +64,10 @@ interface TableRowProps {
 
 /** With large text, the label takes a line of its own. */
 function TableRow({ label, freeCell, premiumCell }: TableRowProps): ReactElement {
-  const { isCompactHeight, isLargeText } = useLayout();
+  const { isCompactHeight, isLargeText, isPhoneLandscape } = useLayout();
   const cellStyle = [layoutStyles.center, isLargeText ? layoutStyles.fill : styles.cell];
   return (
-    <View style={[styles.row, isCompactHeight && styles.compactRow]}>
+    <View style={[styles.row, isCompactHeight && styles.compactRow, isPhoneLandscape && styles.landscapeRow]}>
       {label !== undefined && (
         <AppText style={isLargeText ? styles.fullWidth : layoutStyles.fill}>{label}</AppText>
       )}
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   compactRow: { paddingVertical: spacing.md },
+  landscapeRow: { paddingVertical: spacing.sm },
   cells: { flexDirection: 'row' },
   cell: { width: 60 },
   fullWidth: { width: '100%' },

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -13,7 +13,7 @@ import { IconBadge } from '../../../components/IconBadge';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useAppServices } from '../../../contexts';
+import { useAppServices, useParentServices } from '../../../contexts';
 import type { ScreenProps } from '../../../navigation/Stack';
 import { gradients } from '../../../theme/colors';
 import { layoutStyles } from '../../../theme/layoutStyles';
@@ -22,12 +22,19 @@ import { useLayout } from '../../../theme/useLayout';
 import { PlanComparison } from './PlanComparison';
 import { PurchaseButtons } from './PurchaseButtons';
 
-export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactElement {
+export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>): ReactElement {
   const { t } = useTranslation();
   const { premium: isOwned } = useSnapshot(useAppServices().profile.state);
+  const { monitoring } = useParentServices();
+  const requestedCameraId = route.params?.requestedCameraId;
   const { isPhoneLandscape, isLargeText } = useLayout();
   const hasTwoColumns = isPhoneLandscape && !isLargeText;
   const closeScreen = (): void => navigation.goBack();
+
+  useEffect(() => {
+    if (isOwned && requestedCameraId !== undefined) monitoring.startMonitoring(requestedCameraId);
+  }, [isOwned, monitoring, requestedCameraId]);
+
   return (
     <Screen
       contentStyle={hasTwoColumns && layoutStyles.row}

@@ -6,7 +6,7 @@ import { spacing } from '../../../theme/metrics';
 import { pictureStyles } from '../live/pictureStyles';
 import { ViewAction } from '../live/ViewAction';
 import { CameraActions } from './CameraActions';
-import { FadingView } from './FadingView';
+import { FadingView } from '../live/FadingView';
 import { RemoteLensSelector, RemoteZoomQualityCard } from './RemoteControls';
 
 const CONTROLS_WIDTH = 318;

@@ -19,7 +19,7 @@ import { MutedPill } from '../sound/MutedPill';
 import { SoundMeter } from '../sound/SoundMeter';
 import { SoundPill } from '../sound/SoundPill';
 import { useMonitorState } from '../useMonitorState';
-import { FadingView } from './FadingView';
+import { FadingView } from '../live/FadingView';
 import type { SingleViewProps } from './SingleViewProps';
 import { ViewControls } from './ViewControls';
 
@@ -62,7 +62,7 @@ export function LandscapeHeader({
           </Touchable>
         )}
         <MutedPill cameraId={cameraId} isCompact={isLargeText} />
-        <BatteryPill cameraId={cameraId} variant="scrim" />
+        <BatteryPill cameraId={cameraId} variant="scrim" isCompact={isLargeText} />
       </View>
       {hasControls && (
         <FadingView isVisible={areControlsVisible}>

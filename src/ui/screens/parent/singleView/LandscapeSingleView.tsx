@@ -14,7 +14,7 @@ import { useMonitorState } from '../useMonitorState';
 import { LandscapeControls } from './LandscapeControls';
 import { LandscapeHeader } from './LandscapeHeader';
 import type { SingleViewProps } from './SingleViewProps';
-import { useControlsVisibility } from './useControlsVisibility';
+import { useControlsVisibility } from '../live/useControlsVisibility';
 
 /** The picture fills the window. The controls fade, and the status and the warnings stay. */
 export function LandscapeSingleView(props: SingleViewProps): ReactElement {

@@ -31,7 +31,7 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
   const coverActions = hasControls && isCovered && <CoverActions cameraId={cameraId} />;
   return (
     <Screen layout="fill" header={<LiveHeader title={cameraName} onStop={onStop} />}>
-      <View style={styles.picture}>
+      <View style={[styles.picture, hasControls && styles.pictureWithControls]}>
         <CameraPicture
           cameraId={cameraId}
           contentStyle={styles.pictureContent}
@@ -84,7 +84,8 @@ function PictureControls({ cameraId }: { cameraId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   // The picture takes all spare height and gives none up: the cards scroll.
-  picture: { flexGrow: 1, flexBasis: '36%', minHeight: 196 },
+  picture: { flexGrow: 1, flexBasis: '36%' },
+  pictureWithControls: { minHeight: 196 },
   pictureContent: { padding: spacing.md },
   pictureControls: { flexWrap: 'wrap-reverse' },
   cards: { flexGrow: 0 },

@@ -39,6 +39,7 @@ export function TalkAction({ cameraId, variant }: CameraActionProps): ReactEleme
       icon={Mic}
       label={t(isTalking ? 'monitor.talk.active' : 'monitor.talk.label')}
       isActive={isTalking}
+      isDimmedOnPress={!isTalking}
       disabled={state?.link.status !== 'live'}
       onPressIn={startTalking}
       onPressOut={stopTalking}

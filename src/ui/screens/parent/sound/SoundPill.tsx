@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement, ReactNode } from 'react';
 import { Pill } from '../../../components/Pill';
 import { useSoundText } from './useSoundText';
@@ -13,11 +14,13 @@ interface SoundPillProps {
 export function SoundPill({ cameraId, isCompact, children }: SoundPillProps): ReactElement | null {
   const { kind, summary } = useSoundText(cameraId);
   if (kind === 'notHeard') return null;
+  const isHighlighted = kind === 'sound' && !children;
   return (
     <Pill
       label={summary}
+      icon={isHighlighted ? AudioLines : undefined}
       tone={kind === 'sound' || kind === 'talking' ? 'accent' : 'neutral'}
-      variant={kind === 'sound' && !children ? 'solid' : 'scrim'}
+      variant={isHighlighted ? 'solid' : 'scrim'}
       isCompact={isCompact}
     >
       {children}
