@@ -30,6 +30,6 @@ function findChromium(): string {
   );
 }
 
-export function getChromiumLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS };
+export function getChromiumLaunchOptions(extraArguments: string[] = []): LaunchOptions {
+  return { executablePath: findChromium(), args: [...CHROMIUM_ARGUMENTS, ...extraArguments] };
 }

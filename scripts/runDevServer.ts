@@ -6,6 +6,8 @@ import { spawnExpo } from './spawnExpo';
 
 const PREFERRED_PORT = 8081;
 const POLL_INTERVAL_MS = 250;
+/** The default window is too narrow for two phones side by side, and a phone has no scrollbars. */
+const WINDOW_ARGUMENTS = ['--window-size=1280,900', '--start-maximized', '--hide-scrollbars'];
 
 function hasDisplay(): boolean {
   return process.platform !== 'linux' || Boolean(process.env.DISPLAY) || Boolean(process.env.WAYLAND_DISPLAY);
@@ -19,7 +21,7 @@ function isServing(url: string): Promise<boolean> {
 }
 
 async function openInChromium(url: string): Promise<void> {
-  const browser = await chromium.launch({ ...getChromiumLaunchOptions(), headless: false });
+  const browser = await chromium.launch({ ...getChromiumLaunchOptions(WINDOW_ARGUMENTS), headless: false });
   const page = await browser.newPage({ viewport: null });
   await page.goto(url, { waitUntil: 'commit' });
 }
