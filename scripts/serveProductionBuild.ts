@@ -15,13 +15,22 @@ interface ProductionServer {
 }
 
 /** Exports the dev entry point as a production build, and serves it on a free port. */
-export async function serveProductionBuild(): Promise<ProductionServer> {
+export async function serveProductionBuild(exportArguments: string[] = []): Promise<ProductionServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'baby-monitor-web-'));
   const removeBuild = (): Promise<void> => rm(outputDirectory, { recursive: true, force: true });
   // By default Metro uses one of two cores.
   const workerCount = String(availableParallelism());
   const expo = spawnExpo(
-    ['export', '--platform', 'web', '--max-workers', workerCount, '--output-dir', outputDirectory],
+    [
+      'export',
+      '--platform',
+      'web',
+      '--max-workers',
+      workerCount,
+      '--output-dir',
+      outputDirectory,
+      ...exportArguments,
+    ],
     ['ignore', 'ignore', 'inherit'],
   );
   await once(expo, 'exit');

@@ -46,5 +46,7 @@ test('16 cameras are live on one Premium parent', async ({ addDevice, addDeviceF
 
   await expect(parent.getByTestId('monitoring-bar')).toContainText('Listening to 7 cameras');
   await expect.poll(() => listCameraStatuses(parent)).toEqual(Array(16).fill('live'));
-  expect(await parent.evaluate(() => window.device.platform.speaker.listAudibleTracks().length)).toBe(16);
+  await expect
+    .poll(() => parent.evaluate(() => window.device.platform.speaker.listAudibleTracks().length))
+    .toBe(16);
 });

@@ -6,6 +6,7 @@ import {
   chooseRole,
   getCameraRow,
   getCameraVideo,
+  getViewerIndicator,
   getVisibleText,
   nameCamera,
   openAddCamera,
@@ -46,7 +47,7 @@ test('a pairing survives a restart of both devices', async ({ addDevice }) => {
   await openCamera(parent, 'Nursery');
 
   await expectMagnification(getCameraVideo(parent), 1);
-  await expect(baby.getByTestId('viewer-indicator')).toHaveText('1 watching · Kitchen');
+  await expect(getViewerIndicator(baby)).toHaveText('1 watching · Kitchen');
 });
 
 test("the Rename sheet's field takes the focus", async ({ addDevice }) => {

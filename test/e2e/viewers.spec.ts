@@ -3,7 +3,14 @@ import { pairDevices, watchCamera } from './support/coreActions';
 import { test } from './support/fixtures';
 import { expectMotion, getReceptionStats } from './support/media';
 import { createLiveDevices, startDevice } from './support/scenarios';
-import { getCameraRow, getCameraVideo, getVisibleText, openCamera, pressControl } from './support/uiActions';
+import {
+  getCameraRow,
+  getCameraVideo,
+  getViewerIndicator,
+  getVisibleText,
+  openCamera,
+  pressControl,
+} from './support/uiActions';
 
 test('two parents watch one camera', async ({ addDevice }) => {
   const { baby, parent: firstParent } = await createLiveDevices(addDevice, { hasUi: true });
@@ -13,7 +20,7 @@ test('two parents watch one camera', async ({ addDevice }) => {
   await openCamera(secondParent, 'Nursery');
 
   await Promise.all([firstParent, secondParent].map((parent) => expectMotion(getCameraVideo(parent))));
-  await expect(baby.getByTestId('viewer-indicator')).toHaveText('2 watching · Kitchen, Bedroom');
+  await expect(getViewerIndicator(baby)).toHaveText('2 watching · Kitchen, Bedroom');
 });
 
 test('a fifth viewer is refused with a message that says why', async ({ addDevice }) => {
@@ -33,7 +40,5 @@ test('a fifth viewer is refused with a message that says why', async ({ addDevic
     getVisibleText(fifthParent, '4 parents are already watching. You’ll join when one stops'),
   ).toBeVisible();
   expect(await getReceptionStats(fifthParent)).toMatchObject({ byteCount: 0 });
-  await expect(baby.getByTestId('viewer-indicator')).toHaveText(
-    '4 watching · Parent 1, Parent 2, Parent 3, Parent 4',
-  );
+  await expect(getViewerIndicator(baby)).toHaveText('4 watching · Parent 1, Parent 2, Parent 3, Parent 4');
 });

@@ -1,6 +1,5 @@
 import { test as baseTest, expect, type Frame, type Page } from '@playwright/test';
 import { type DeviceOptionsInput, formatDeviceUrl } from '../../../dev/browser/deviceOptions';
-import { getChromiumLaunchOptions } from '../../../scripts/chromium';
 import { TIMER_POLLING } from './coreActions';
 
 /** Keeps encoding cheap. Pass `cameraFormats: undefined` for a phone's own formats. */
@@ -23,7 +22,6 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   baseURL: process.env.APP_URL,
-  launchOptions: [getChromiumLaunchOptions(), { scope: 'worker' }],
 
   consoleProblems: [
     async ({ context }, provide) => {

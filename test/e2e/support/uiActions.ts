@@ -20,6 +20,11 @@ export function getCameraVideo(parent: DeviceScreen) {
   return parent.getByTestId(/^camera-video-/).filter({ visible: true });
 }
 
+/** Returns Baby Home's indicator. The Pairing Sheet has another, also while it fades out. */
+export function getViewerIndicator(baby: DeviceScreen) {
+  return baby.getByTestId('viewer-indicator').first();
+}
+
 /** Only the page in front draws at the full frame rate, and a click waits for frames. */
 export async function pressControl(control: Locator, position?: { x: number; y: number }) {
   await control.page().bringToFront();
