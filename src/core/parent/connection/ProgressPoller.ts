@@ -7,6 +7,8 @@ const STARTUP_POLL_INTERVAL_MS = 100;
 const MAX_STARTUP_POLL_COUNT = 20;
 /** A poll that directly follows a slow one finds the same counters on a healthy link. */
 const MIN_AUDIO_GAP_MS = 400;
+/** WebRTC decodes Opus at 48 kHz. */
+const SAMPLES_PER_MS = 48;
 
 /** The monotonic times up to which media is proven to have flowed; -Infinity before it has. */
 export interface MediaProgress {
@@ -15,6 +17,8 @@ export interface MediaProgress {
   videoDecodedAtMs: number;
   /** False from the poll that proves a gap until the poll that finds a new audio packet. */
   isReceivingAudio: boolean;
+  /** Since this time, the played samples have kept pace with the clock, however late the polls were. */
+  continuousSinceMs: number;
 }
 
 /** Polls a connection's receivers to prove that audio arrives and plays, and that video decodes. */
@@ -24,6 +28,7 @@ export class ProgressPoller {
     audioPlayedAtMs: -Infinity,
     videoDecodedAtMs: -Infinity,
     isReceivingAudio: false,
+    continuousSinceMs: Infinity,
   };
   isVideoPolled = false;
   private readonly previousCounters: InboundCounters = {
@@ -34,6 +39,7 @@ export class ProgressPoller {
   private readonly timer = new Timer();
   private previousPollAtMs = 0;
   private packetsReportedAtMs = -Infinity;
+  private playedUntilMs = -Infinity;
   private pollCount = 0;
   private isRunning = false;
 
@@ -64,6 +70,7 @@ export class ProgressPoller {
       this.readCounters('audio'),
       this.isVideoPolled ? this.readCounters('video') : null,
     ]);
+    if (audio) this.updateContinuity(pollAtMs, audio);
     // A counter may have stopped right after the previous poll, so only that time is proven.
     const { progress, previousPollAtMs } = this;
     if (this.updateCounter('packetsReceived', audio)) {
@@ -76,6 +83,14 @@ export class ProgressPoller {
     this.previousPollAtMs = pollAtMs;
     this.pollCount += 1;
     if (this.isRunning) this.scheduleNextPoll();
+  }
+
+  private updateContinuity(pollAtMs: number, audio: InboundCounters): void {
+    const sampleCount = audio.jitterBufferEmittedCount - this.previousCounters.jitterBufferEmittedCount;
+    this.playedUntilMs = Math.min(this.playedUntilMs + sampleCount / SAMPLES_PER_MS, performance.now());
+    if (pollAtMs - this.playedUntilMs < MIN_AUDIO_GAP_MS) return;
+    this.playedUntilMs = performance.now();
+    this.progress.continuousSinceMs = this.playedUntilMs;
   }
 
   /** Returns whether the counter has risen. */

@@ -31,10 +31,12 @@ export class AudioContinuity {
   /** True after 5 s of proven audio with no gap. */
   isStable = false;
   private earlierGapsMs = 0;
+  private firstGapAtMs = Infinity;
   private lastGapAtMs: number;
   private playedAtMs: number;
   private receivedAtMs: number;
   private interruptedAtMs = -Infinity;
+  private microphoneFaultAtMs = -Infinity;
   private hasPlayed = false;
 
   constructor(startedAtMs: number) {
@@ -59,19 +61,32 @@ export class AudioContinuity {
     // A gap that is too short to change `condition` still counts.
     if (hasAudio && facts.progress?.isReceivingAudio) {
       // The wait for the first audio is not an outage.
-      if (this.hasPlayed) this.earlierGapsMs += this.gapMs;
+      if (this.hasPlayed && this.gapMs > 0) this.addEndedGap();
       this.hasPlayed = true;
       this.gapMs = 0;
     } else {
       this.gapMs = nowMs - audioProvenAtMs;
       this.lastGapAtMs = nowMs;
     }
-    this.isStable = audioProvenAtMs - this.lastGapAtMs >= STABLE_AUDIO_MS;
+    this.isStable = this.gapMs === 0 && audioProvenAtMs - this.getContinuousSinceMs(facts) >= STABLE_AUDIO_MS;
     if (this.isStable) this.earlierGapsMs = 0;
+  }
+
+  private addEndedGap(): void {
+    if (this.earlierGapsMs === 0) this.firstGapAtMs = this.lastGapAtMs - this.gapMs;
+    // Gaps are rounded up and can overlap, so their sum is limited to the time that they span.
+    this.earlierGapsMs = Math.min(this.outageMs, this.lastGapAtMs - this.firstGapAtMs);
+  }
+
+  /** On a slow phone a late poll counts as a gap, until the sample count proves that playback went on. */
+  private getContinuousSinceMs({ progress }: AudioFacts): number {
+    if (!progress) return this.lastGapAtMs;
+    return Math.min(this.lastGapAtMs, Math.max(progress.continuousSinceMs, this.microphoneFaultAtMs));
   }
 
   private recordProgress(nowMs: number, { progress, hasMicrophoneFault }: AudioFacts): void {
     if (hasMicrophoneFault) {
+      this.microphoneFaultAtMs = nowMs;
       this.playedAtMs = Math.min(this.playedAtMs, nowMs - MICROPHONE_FAULT_LATENCY_MS);
       this.receivedAtMs = Math.min(this.receivedAtMs, nowMs - MICROPHONE_FAULT_LATENCY_MS);
     } else if (progress) {
