@@ -10,6 +10,7 @@ import type { AppStartup } from '../core/app/AppStartup';
 import type { Display } from '../core/platform/Display';
 import { ToastHost } from './components/ToastHost';
 import { AppServicesContext, PlatformViewsContext } from './contexts';
+import { ErrorBoundary } from './ErrorBoundary';
 import type { PlatformViews } from './PlatformViews';
 import { RoleRoot } from './RoleRoot';
 import { StorageErrorScreen } from './screens/setup/StorageErrorScreen';
@@ -43,7 +44,9 @@ export function App({ startup, i18n, display, views }: AppProps): ReactElement {
         {canRender && phase.name === 'ready' && (
           <PlatformViewsContext value={views}>
             <AppServicesContext value={phase.services}>
-              <RoleRoot />
+              <ErrorBoundary logger={phase.services.platform.logger}>
+                <RoleRoot />
+              </ErrorBoundary>
             </AppServicesContext>
           </PlatformViewsContext>
         )}
