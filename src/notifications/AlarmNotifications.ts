@@ -1,8 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 import type { CameraMonitor } from '../core/parent/monitor/CameraMonitor';
+import type { NotificationChannel } from '../core/platform/Notifier';
 import type { SystemSettings } from '../core/platform/SystemSettings';
 import { createFormatters } from '../i18n/createFormatters';
-import type { NotificationSender } from './NotificationSender';
+import type { NotificationContent, NotificationSender } from './NotificationSender';
 
 /** Shows one notification for each camera whose alarm rings, so that the lock screen names the cause. */
 export class AlarmNotifications {
@@ -14,29 +15,26 @@ export class AlarmNotifications {
     private readonly systemSettings: SystemSettings,
   ) {}
 
-  update(monitors: readonly CameraMonitor[]): void {
-    const ringingMonitors = monitors.filter(({ alarm }) => alarm.state.status === 'ringing');
-    const ringingIds = ringingMonitors.map(getNotificationId);
+  update(monitors: readonly CameraMonitor[], channel: NotificationChannel = 'alarm'): void {
+    const notifications = monitors
+      .filter(({ alarm }) => alarm.state.status === 'ringing')
+      .map((monitor) => ({ monitor, id: `${channel}-${monitor.camera.id}` }));
+    const ringingIds = notifications.map(({ id }) => id);
     for (const id of this.displayedIds) {
       if (!ringingIds.includes(id)) this.sender.cancel(id);
     }
-    for (const monitor of ringingMonitors) {
-      if (!this.displayedIds.includes(getNotificationId(monitor))) this.displayNotification(monitor);
+    for (const { monitor, id } of notifications) {
+      if (!this.displayedIds.includes(id))
+        this.sender.display({ id, channel, ...this.describeAlarm(monitor) });
     }
     this.displayedIds = ringingIds;
   }
 
-  private displayNotification(monitor: CameraMonitor): void {
+  private describeAlarm({ camera, link }: CameraMonitor): Pick<NotificationContent, 'title' | 'body'> {
     const { formatClockTime } = createFormatters(this.i18n, this.systemSettings.uses24HourClock());
-    this.sender.display({
-      id: getNotificationId(monitor),
-      channel: 'alarm',
-      title: this.i18n.t('notifications.alarm.title', { name: monitor.camera.name }),
-      body: this.i18n.t('notifications.alarm.body', { time: formatClockTime(monitor.link.state.lostAt) }),
-    });
+    return {
+      title: this.i18n.t('notifications.alarm.title', { name: camera.name }),
+      body: this.i18n.t('notifications.alarm.body', { time: formatClockTime(link.state.lostAt) }),
+    };
   }
-}
-
-function getNotificationId({ camera }: CameraMonitor): string {
-  return `alarm-${camera.id}`;
 }

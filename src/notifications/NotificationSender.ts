@@ -1,8 +1,11 @@
 import type { i18n as I18n } from 'i18next';
 import type { SystemNotification } from '../core/platform/Notifier';
 import type { Platform } from '../core/platform/Platform';
+import { addTimeout } from '../core/runtime/addTimeout';
 import { logRejection } from '../core/runtime/logRejection';
 import { SerialQueue } from '../core/runtime/SerialQueue';
+
+const CALL_TIMEOUT_MS = 5_000;
 
 export type NotificationContent = Omit<SystemNotification, 'channelName'>;
 
@@ -36,6 +39,7 @@ export class NotificationSender {
   }
 
   private enqueueCall(operation: string, call: () => Promise<void>): void {
-    logRejection(this.platform.logger, operation, this.queue.enqueue(call));
+    const result = this.queue.enqueue(() => addTimeout(call(), CALL_TIMEOUT_MS));
+    logRejection(this.platform.logger, operation, result);
   }
 }

@@ -9,8 +9,8 @@ import { ForegroundServiceController } from './ForegroundServiceController';
 import { NotificationSender } from './NotificationSender';
 import { Watchdog } from './Watchdog';
 
-/** Other alerts have a banner in the foreground. A call's interface may cover its banner, and a toast expires. */
-const FOREGROUND_ALERT_TYPES: readonly Alert['type'][] = ['playbackInterrupted', 'premiumEnded'];
+/** In the foreground these alerts are audible and stay on screen without a notification. */
+const BACKGROUND_ONLY_ALERT_TYPES: readonly Alert['type'][] = ['sound', 'lowBattery', 'overheating'];
 
 /** Turns the core's state and alerts into system notifications, with no React involved. */
 export function startNotifications(services: AppServices, i18n: I18n): { dispose(): void } {
@@ -30,16 +30,19 @@ export function startNotifications(services: AppServices, i18n: I18n): { dispose
   disposables.addEffect([roles.state], () => {
     roleDisposables.dispose();
     if (roles.state.phase.name !== 'parent') return;
-    const { monitoring } = roles.state.phase.services;
+    const { monitoring, alarmPlayer } = roles.state.phase.services;
     roleDisposables.add(() => alarmNotifications.update([]));
-    // In the foreground the alarm panel shows the same.
-    roleDisposables.addEffect([monitoring.state, lifecycle.state], () =>
-      alarmNotifications.update(lifecycle.state.isForeground ? [] : monitoring.listMonitors()),
-    );
+    roleDisposables.addEffect([monitoring.state, alarmPlayer.state, lifecycle.state], () => {
+      const monitors = monitoring.listMonitors();
+      // The system plays the alarm's sound for the watchdog channel.
+      if (alarmPlayer.state.hasFailed) alarmNotifications.update(monitors, 'watchdog');
+      // In the foreground the alarm panel shows the same.
+      else alarmNotifications.update(lifecycle.state.isForeground ? [] : monitors);
+    });
   });
 
   function displayAlert(alert: Alert): void {
-    if (lifecycle.state.isForeground && !FOREGROUND_ALERT_TYPES.includes(alert.type)) return;
+    if (lifecycle.state.isForeground && BACKGROUND_ONLY_ALERT_TYPES.includes(alert.type)) return;
     const formatters = createFormatters(i18n, platform.systemSettings.uses24HourClock());
     sender.display({ id: getAlertId(alert), channel: 'alert', ...describeAlert(alert, i18n, formatters) });
   }

@@ -1,11 +1,13 @@
 import { proxy } from 'valtio/vanilla';
 import type { Role } from '../models/role';
 import type { Platform } from '../platform/Platform';
+import { addTimeout } from '../runtime/addTimeout';
 import { DisposableGroup } from '../runtime/DisposableGroup';
 import { logRejection } from '../runtime/logRejection';
 import { SerialQueue } from '../runtime/SerialQueue';
 
 const REACTIVATION_INTERVAL_MS = 2_000;
+const CALL_TIMEOUT_MS = 5_000;
 
 /** Keeps the system's audio session active for a role, and reclaims it after a call or another app took it. */
 export class AudioSessionService {
@@ -50,12 +52,12 @@ export class AudioSessionService {
     const { audioSession } = this.platform;
     if (this.role === null) {
       this.state.isInterrupted = false;
-      await audioSession.deactivate();
+      await addTimeout(audioSession.deactivate(), CALL_TIMEOUT_MS);
       return;
     }
     let isActive = false;
     try {
-      isActive = await audioSession.activate(this.role);
+      isActive = await addTimeout(audioSession.activate(this.role), CALL_TIMEOUT_MS);
     } finally {
       this.state.isInterrupted = !isActive;
     }

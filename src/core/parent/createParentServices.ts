@@ -44,12 +44,20 @@ export function createParentServices(device: DeviceServices): ParentServices {
   const alerter = new Alerter(device);
   const alertPreferences = new AlertPreferenceService(storage.preferences);
   const audioOutput = disposables.addService(new AudioOutputService(platform));
+  const liveView = disposables.addService(new LiveViewService(storage.preferences));
   const monitoring = disposables.addService(
-    new MonitoringService({ ...device, cameras, discovery, alerter, alertPreferences, audioOutput }),
+    new MonitoringService({
+      ...device,
+      cameras,
+      discovery,
+      alerter,
+      alertPreferences,
+      audioOutput,
+      liveView,
+    }),
   );
 
   const grid = disposables.addService(new GridService({ storage, cameras, monitoring }));
-  const liveView = disposables.addService(new LiveViewService(storage.preferences));
   const viewMonitoring = disposables.addService(
     new ViewMonitoring({ ...device, grid, liveView, monitoring }),
   );

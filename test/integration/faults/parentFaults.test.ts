@@ -6,6 +6,7 @@ import {
   setForeground,
 } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
+import type { TestDevice } from '../../support/TestDevice';
 
 const testbed = setUpTestbed();
 
@@ -106,6 +107,21 @@ test('notifies of a volume that was already low when the app left the foreground
   await setForeground(parentDevice, false);
 
   expect(parentDevice.platform.notifier.displayed).toMatchObject([{ title: 'The volume is too low' }]);
+});
+
+test.each<[string, (device: TestDevice) => void]>([
+  ['in night mode', ({ parent }) => parent.liveView.setNightMode(true)],
+  ['on a locked view', ({ parent }) => parent.liveView.lock()],
+])('notifies and vibrates when sound moves to headphones %s', async (_, leaveApp) => {
+  const { parentDevice } = await createLiveDevices(testbed);
+  const { audioSession, notifier, haptics } = parentDevice.platform;
+  leaveApp(parentDevice);
+
+  audioSession.output.route = 'bluetooth';
+  await advanceTime(2_000);
+
+  expect(notifier.displayed).toMatchObject([{ title: 'Sound has left the loudspeaker' }]);
+  expect(haptics.vibrationCount).toBe(1);
 });
 
 describe('the notifications for a killed app', () => {

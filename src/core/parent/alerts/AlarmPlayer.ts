@@ -10,7 +10,8 @@ const TEST_DURATION_MS = 6_000;
 
 /** Plays the alarm, with vibration, while any camera's alarm rings or the user tests it. */
 export class AlarmPlayer {
-  readonly state = proxy({ isTesting: false });
+  /** `hasFailed` is true while the alarm should play and the system has not started it. */
+  readonly state = proxy({ isTesting: false, hasFailed: false });
   private readonly disposables = new DisposableGroup();
   private readonly repeatTimer = new Timer();
   private readonly testTimer = new Timer();
@@ -51,14 +52,20 @@ export class AlarmPlayer {
       return;
     }
     this.repeatTimer.cancel();
+    this.state.hasFailed = false;
     logRejection(this.platform.logger, 'stopAlarm', this.platform.audioSession.stopAlarm());
   }
 
   /** Starting again resumes an alarm that a call stopped or the system refused. */
   private repeatAlarm(): void {
     const { audioSession, haptics, logger } = this.platform;
-    this.repeatTimer.start(REPEAT_INTERVAL_MS, () => this.repeatAlarm());
-    logRejection(logger, 'startAlarm', audioSession.startAlarm());
+    let hasStarted = false;
+    this.repeatTimer.start(REPEAT_INTERVAL_MS, () => {
+      this.state.hasFailed = !hasStarted;
+      this.repeatAlarm();
+    });
+    const result = audioSession.startAlarm().then(() => (hasStarted = true));
+    logRejection(logger, 'startAlarm', result);
     haptics.vibrate();
   }
 }

@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import { getOutputWarning, type OutputWarning } from '../../models/audioOutput';
 import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { Timer } from '../../runtime/Timer';
+import type { LiveViewService } from '../views/LiveViewService';
 import type { Alerter } from './Alerter';
 import type { AudioOutputService } from './AudioOutputService';
 import { HealthAlerts } from './HealthAlerts';
@@ -14,6 +15,7 @@ export interface LocalDeviceAlertsDependencies extends Pick<
 > {
   alerter: Alerter;
   audioOutput: AudioOutputService;
+  liveView: LiveViewService;
 }
 
 /** Alerts to this phone's own faults. It exists while any camera is monitored. */
@@ -23,11 +25,13 @@ export class LocalDeviceAlerts {
   private alertedOutputWarning: OutputWarning | null = null;
 
   constructor(private readonly dependencies: LocalDeviceAlertsDependencies) {
-    const { lifecycle, power, audioSession, audioOutput, alerter } = dependencies;
+    const { lifecycle, power, audioSession, audioOutput, alerter, liveView } = dependencies;
     const healthAlerts = new HealthAlerts(alerter);
     this.disposables.addEffect([power.state], () => healthAlerts.checkBattery(power.state, null));
     this.disposables.addEffect([audioSession.state], () => this.checkInterruption());
-    this.disposables.addEffect([audioOutput.state, lifecycle.state], () => this.checkOutput());
+    this.disposables.addEffect([audioOutput.state, lifecycle.state, liveView.state], () =>
+      this.checkOutput(),
+    );
   }
 
   dispose(): void {
@@ -45,11 +49,13 @@ export class LocalDeviceAlerts {
   }
 
   private checkOutput(): void {
-    const { lifecycle, audioOutput, alerter } = this.dependencies;
+    const { lifecycle, audioOutput, alerter, liveView } = this.dependencies;
     const { output } = audioOutput.state;
     const warning = output && getOutputWarning(output);
+    const isUnattended =
+      !lifecycle.state.isForeground || liveView.state.isLocked || liveView.state.isNightMode;
     if (!warning) this.alertedOutputWarning = null;
-    if (!warning || warning === this.alertedOutputWarning || lifecycle.state.isForeground) return;
+    if (!warning || warning === this.alertedOutputWarning || !isUnattended) return;
     this.alertedOutputWarning = warning;
     alerter.emitAlert(
       warning === 'volumeLow' ? { type: warning } : { type: warning, deviceName: output.deviceName },

@@ -98,19 +98,29 @@ export class CameraMonitor {
   update(): void {
     const nowMs = performance.now();
     this.link.update(nowMs);
-    const isLive = this.link.state.status === 'live';
     this.alarm.update(nowMs, this.link);
+    try {
+      this.updateMedia(nowMs);
+    } catch (error) {
+      this.dependencies.platform.logger.logError('updateMonitor', error);
+      // The speaker may be left off. Ending the session makes a persistent exception raise the alarm.
+      this.connection.rebuild();
+    }
+  }
+
+  close(reason: ByeReason): void {
+    this.disposables.dispose();
+    this.connection.close(reason);
+  }
+
+  private updateMedia(nowMs: number): void {
+    const isLive = this.link.state.status === 'live';
     this.video.update(nowMs);
     this.talkback.update(nowMs, isLive);
     this.sound.update(nowMs, this.link);
     this.soundAlerts.update(nowMs, this.sound.state.status, isLive && !this.talkback.isEchoExpected(nowMs));
     this.updateSpeaker();
     if (isLive) this.dependencies.cameras.markAsSeen(this.camera);
-  }
-
-  close(reason: ByeReason): void {
-    this.disposables.dispose();
-    this.connection.close(reason);
   }
 
   private updateSpeaker(): void {
@@ -144,8 +154,10 @@ export class CameraMonitor {
   }
 
   private handleDisconnect(reason: DisconnectReason): void {
+    const { cameras } = this.dependencies.storage;
     // The Baby Device has deleted its copy, and a camera without a secret is listed as needing to pair again.
-    if (reason === 'unpaired') void this.dependencies.storage.cameras.deleteSecret(this.camera.id);
+    // Deleting a secret that is already missing could remove the one that a new pairing is saving.
+    if (reason === 'unpaired' && cameras.isPaired(this.camera.id)) void cameras.deleteSecret(this.camera.id);
     this.link.handleDisconnect(reason);
     this.settings.handleDisconnect();
     this.update();
