@@ -4,7 +4,6 @@ import testConfig from '../../playwright.config';
 export default defineConfig(testConfig, {
   testDir: 'screens',
   testMatch: '*.ts',
-  globalSetup: '../../test/e2e/support/globalSetup.ts',
   outputDir: '../../test-results/screenshots',
   timeout: 240_000,
   // Chromium applies text-size-adjust only while it emulates a mobile device.

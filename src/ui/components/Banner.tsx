@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingVertical: spacing.xs },
+  // Yoga ignores the basis of a row's only child that both grows and shrinks, so the row would never wrap.
+  content: { flexGrow: 1, flexBasis: 200, maxWidth: '100%', paddingVertical: spacing.xs },
   narrow: { flexBasis: 148 },
   crowded: { flexBasis: 92, paddingLeft: spacing.xs },
   wide: { flexBasis: 320 },

@@ -54,7 +54,7 @@ export function Segment({
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, maxWidth: '100%', padding: spacing.xxs },
+  target: { maxWidth: '100%', padding: spacing.xxs },
   indicator: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.card },
   selected: { backgroundColor: colors.selected },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },

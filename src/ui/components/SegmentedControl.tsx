@@ -57,6 +57,7 @@ export function SegmentedControl<Value extends string | number>({
           disabled={disabled}
           onPress={() => onChange(option.value)}
           style={[
+            variant !== 'scrim' && styles.growingSegment,
             hasWideSegments && styles.wideSegment,
             variant === 'scrim' && isLargeText && styles.largeSegment,
           ]}
@@ -68,6 +69,8 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xxs, borderRadius: radii.card },
+  // Unlike CSS, Yoga widens a content-sized row to all available space when a child can grow.
+  growingSegment: { flexGrow: 1 },
   // Short labels get equal widths, and a long label still gets the width that it needs.
   wideSegment: { minWidth: 76 },
   largeSegment: { minWidth: sizes.button },

@@ -1,5 +1,5 @@
 import { use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { BabyServicesContext } from '../../contexts';
 import { useStackNavigation } from '../../navigation/Stack';
@@ -13,15 +13,16 @@ export function PageHeader({ title }: { title?: string }): ReactElement {
   return (
     <>
       <Header title={title} onBack={() => navigation.goBack()} />
-      {isBabyRunning && <ViewerIndicator style={styles.indicator} />}
+      {isBabyRunning && (
+        <View style={styles.indicatorRow}>
+          <ViewerIndicator style={styles.indicator} />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: {
-    alignSelf: 'center',
-    marginHorizontal: spacing.screen,
-    marginBottom: spacing.sm,
-  },
+  indicatorRow: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  indicator: { alignSelf: 'center' },
 });

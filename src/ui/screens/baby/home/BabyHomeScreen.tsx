@@ -28,7 +28,7 @@ export function BabyHomeScreen(): ReactElement {
     >
       <View style={layoutStyles.fill}>
         {/* The pairing sheet shows the indicator above its own panel. */}
-        {offer.status === 'closed' && <ViewerIndicator style={styles.indicator} />}
+        <View style={styles.indicatorRow}>{offer.status === 'closed' && <ViewerIndicator />}</View>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[layoutStyles.column, styles.content]}
@@ -60,7 +60,7 @@ export function BabyHomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  indicator: { marginHorizontal: spacing.screen },
+  indicatorRow: { paddingHorizontal: spacing.screen },
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   bottomPanel: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH, maxWidth: '50%' },

@@ -30,6 +30,7 @@ export function ViewerIndicator({ style }: { style?: StyleProp<ViewStyle> }): Re
 const styles = StyleSheet.create({
   indicator: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -39,7 +39,7 @@ export function PairingStep({ title, onPaired }: PairingStepProps): ReactElement
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isLargeText } = useLayout();
   const [{ method, device }, setSelection] = useState<Selection>({ method: 'pin' });
   useProbing('pairing');
   useAndroidBack(goBack, isFocused && device !== undefined);
@@ -65,7 +65,7 @@ export function PairingStep({ title, onPaired }: PairingStepProps): ReactElement
       value={method}
       disabled={!isOnWifi}
       onChange={(value) => setSelection({ method: value })}
-      style={isPhoneLandscape && styles.headerTabs}
+      style={isPhoneLandscape && (isLargeText ? styles.largeHeaderTabs : styles.headerTabs)}
     />
   );
   const header = isPhoneLandscape ? (
@@ -92,4 +92,4 @@ function NoWifiState(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ headerTabs: { minWidth: 300 } });
+const styles = StyleSheet.create({ headerTabs: { width: 300 }, largeHeaderTabs: { width: 440 } });

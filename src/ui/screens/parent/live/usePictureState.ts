@@ -1,17 +1,21 @@
-import { useSnapshot } from 'valtio';
-import { getPlanLimits } from '../../../../core/models/limits';
+import { useMemo } from 'react';
+import { proxy } from 'valtio';
 import { useAppServices, useParentServices } from '../../../contexts';
-import { useMonitorState } from '../useMonitorState';
+import { useDerivedValue } from '../../../hooks/useDerivedValue';
 import { getPictureState, type PictureState } from './getPictureState';
 
 export function usePictureState(cameraId: string): PictureState {
   const { liveView, monitoring } = useParentServices();
-  const { premium } = useSnapshot(useAppServices().profile.state);
-  const { isGridOpen, singleCameraId } = useSnapshot(liveView.state);
-  const { monitors } = useSnapshot(monitoring.state);
-  return getPictureState({
-    monitor: useMonitorState(cameraId),
-    isViewReported: isGridOpen || singleCameraId === cameraId,
-    isAtLimit: monitors.length >= getPlanLimits(premium).maxLiveCameras,
-  });
+  const { profile } = useAppServices();
+  const inputs = useMemo(
+    () => proxy([liveView.state, monitoring.state, profile.state]),
+    [liveView, monitoring, profile],
+  );
+  return useDerivedValue(inputs, () =>
+    getPictureState({
+      monitor: monitoring.findMonitor(cameraId)?.state,
+      isViewReported: liveView.state.isGridOpen || liveView.state.singleCameraId === cameraId,
+      isAtLimit: monitoring.isAtLimit,
+    }),
+  );
 }
