@@ -7,17 +7,17 @@ const MIN_GREEN_MARGIN = 12;
 /** Exceeds what compression does to a still picture. */
 const MIN_CHANGE = 48;
 
-/** Returns the size of the frame that `video` shows, and its pixels scaled to 320 × 180. */
+/** Returns the size of the frame that `video` shows, and its pixels scaled to 160 × 90. */
 export async function readFrame(video: Locator) {
-  const { pixels, ...size } = await video.evaluate((element: HTMLVideoElement) => {
-    const context = new OffscreenCanvas(320, 180).getContext('2d', { willReadFrequently: true });
+  const { pngBase64, ...size } = await video.evaluate((element: HTMLVideoElement) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 160, height: 90 });
+    const context = canvas.getContext('2d', { willReadFrequently: true });
     if (!context) throw new Error('no 2D context exists');
-    const { width, height } = context.canvas;
-    context.drawImage(element, 0, 0, width, height);
-    const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data);
-    return { width: element.videoWidth, height: element.videoHeight, pixels };
+    context.drawImage(element, 0, 0, canvas.width, canvas.height);
+    const pngBase64 = canvas.toDataURL().replace('data:image/png;base64,', '');
+    return { width: element.videoWidth, height: element.videoHeight, pngBase64 };
   });
-  return { ...size, pixels: Buffer.from(pixels) };
+  return { ...size, pixels: PNG.sync.read(Buffer.from(pngBase64, 'base64')).data };
 }
 
 export async function readScreenPixels(element: Locator) {
