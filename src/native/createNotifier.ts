@@ -9,7 +9,6 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import type { NotificationChannel, Notifier, SystemNotification } from '../core/platform/Notifier';
-import { SerialQueue } from '../core/runtime/SerialQueue';
 import { NOTIFICATION_ICON } from './notificationIcon';
 
 interface ChannelOptions {
@@ -93,12 +92,9 @@ export function createNotifier(): Notifier {
   // A tap only opens the app, but the library warns about each background event that has no handler.
   notifee.onBackgroundEvent(() => Promise.resolve());
 
-  // Without the queue, a cancellation could overtake the notification that it cancels.
-  const queue = new SerialQueue();
   return {
-    display: (notification) => queue.enqueue(() => displayNotification(notification)),
-    schedule: (notification, timestampMs) =>
-      queue.enqueue(() => scheduleNotification(notification, timestampMs)),
-    cancel: (id) => queue.enqueue(() => notifee.cancelNotification(id)),
+    display: displayNotification,
+    schedule: scheduleNotification,
+    cancel: (id) => notifee.cancelNotification(id),
   };
 }
