@@ -1,4 +1,6 @@
+import { probeDevice } from '../../../src/core/protocol/pairing/requestPairingStatus';
 import { getListenerAddress } from '../../support/pairingScenarios';
+import { RawPeer } from '../../support/RawPeer';
 import { advanceTime, createPairedDevices } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
 import type { TestDevice } from '../../support/TestDevice';
@@ -68,4 +70,15 @@ test.each([
   await advanceTime(0);
 
   expect(babyDevice.platform.transport.listeningPorts).toEqual([port]);
+});
+
+test('closes a connection from beyond the local subnet', async () => {
+  const babyDevice = await testbed.startBaby();
+  babyDevice.platform.localNetwork.prefixLength = 32;
+  await babyDevice.app.network.refreshAddresses();
+  await advanceTime(0);
+
+  const probe = probeDevice(new RawPeer(testbed.network, babyDevice).createTarget());
+
+  await expect(probe).rejects.toThrow('connection was closed by the remote device');
 });

@@ -1,5 +1,6 @@
 import { proxy, subscribe } from 'valtio/vanilla';
 import type { DeviceServices } from '../../device/DeviceServices';
+import { isOnLocalSubnet } from '../../models/subnet';
 import type { Listener, Socket } from '../../platform/Transport';
 import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { SerialQueue } from '../../runtime/SerialQueue';
@@ -58,7 +59,7 @@ export class ListenerService {
       this.listener = await platform.transport.listen(
         this.failureCount < MAX_SAVED_PORT_ATTEMPTS ? savedPort : ANY_PORT,
         {
-          onConnection: (socket) => (this.isDisposed ? socket.close() : this.onConnection(socket)),
+          onConnection: (socket) => this.handleConnection(socket),
           onFailure: (error) => this.handleFailure(error),
         },
       );
@@ -69,6 +70,13 @@ export class ListenerService {
     this.failureCount = 0;
     this.state.port = this.listener.port;
     if (this.listener.port !== savedPort) storage.preferences.set('listenerPort', this.listener.port);
+  }
+
+  private handleConnection(socket: Socket): void {
+    // The listener binds every interface, so it is also reachable through a cellular or VPN address.
+    const isLocal = isOnLocalSubnet(socket.remoteHost, this.dependencies.network.state.addresses);
+    if (isLocal && !this.isDisposed) this.onConnection(socket);
+    else socket.close();
   }
 
   private handleFailure(error: unknown): void {
