@@ -145,6 +145,34 @@ test('a camera that cannot be opened is tried again after 5 s', async () => {
   expect(baby.camera.state.cameraState).toBe('active');
 });
 
+test('a camera that was unavailable returns with the selected lens', async () => {
+  const { baby, platform } = await testbed.startBaby();
+  await baby.camera.applySettings({ lens: '2', zoom: 1, quality: 'medium' });
+  platform.capture.isOpenFailing.camera = true;
+  baby.camera.restartCapture();
+  await advanceTime(5_000);
+
+  platform.capture.isOpenFailing.camera = false;
+  await advanceTime(5_000);
+
+  expect(baby.camera.state).toMatchObject({ cameraState: 'active', settings: { lens: '2' } });
+});
+
+test('a selected lens that no longer opens falls back to 1×', async () => {
+  const { baby, platform } = await testbed.startBaby();
+  await baby.camera.applySettings({ lens: '2', zoom: 1, quality: 'medium' });
+  const openCamera = platform.capture.openCamera.bind(platform.capture);
+  jest.spyOn(platform.capture, 'openCamera').mockImplementation((constraints) => {
+    platform.capture.isOpenFailing.camera = constraints.deviceId === 'back-telephoto';
+    return openCamera(constraints);
+  });
+
+  baby.camera.restartCapture();
+  await advanceTime(5_000);
+
+  expect(baby.camera.state).toMatchObject({ cameraState: 'active', settings: { lens: '1' } });
+});
+
 test('a microphone fault ends although the peer connection that measured it has failed', async () => {
   const { babyDevice, monitor } = await createLiveDevices(testbed);
   const { capture, host } = babyDevice.platform;

@@ -48,7 +48,7 @@ export class CameraService {
       lifecycle.onForeground(() => this.restartCapture()),
     );
     this.disposables.addInterval(() => {
-      if (this.state.cameraState === 'unavailable') this.refreshCapture();
+      if (this.state.cameraState === 'unavailable') void this.queue.enqueue(() => this.recoverCapture());
     }, REOPEN_INTERVAL_MS);
     this.refreshCapture();
   }
@@ -82,6 +82,13 @@ export class CameraService {
 
   private refreshCapture(): void {
     void this.queue.enqueue(() => this.configureCapture(this.state.settings));
+  }
+
+  /** Settings cannot change while no camera runs, so a lens that never opens falls back to 1×. */
+  private async recoverCapture(): Promise<void> {
+    const { settings } = this.state;
+    const isRunning = await this.configureCapture(settings);
+    if (!isRunning && settings.lens !== '1') await this.configureCapture({ ...settings, lens: '1' });
   }
 
   /** Resolves with whether the camera runs with `requested`. */
