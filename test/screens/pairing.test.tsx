@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { createIncorrectPin } from '../support/pairingScenarios';
+import { createPairedDevices } from '../support/scenarios';
 import { advanceScreens } from '../support/screens/advanceScreens';
 import { openAddCamera, openBabyHome, openEmptyCameraList } from '../support/screens/screenScenarios';
 import { setUpScreenTestbed } from '../support/screens/ScreenTestbed';
@@ -37,6 +38,18 @@ describe('the PIN tab', () => {
     await parent.enterText(PIN_FIELD, formatPin(pin));
 
     expect(parent.screen.getByText('Paired')).toBeOnTheScreen();
+  });
+
+  test('pairs a known camera again on a network that blocks discovery', async () => {
+    const { babyDevice, parentDevice } = await createPairedDevices(testbed.headless);
+    parentDevice.platform.host.setBlocked('multicast', true);
+    const parent = await testbed.relaunchApp(parentDevice);
+    const { pin } = babyDevice.baby.pairing.openOffer();
+
+    await parent.pressButtons('Options for Nursery', 'Pair again');
+    await parent.enterText(PIN_FIELD, pin);
+
+    expect(parent.screen.getByText('Nursery is paired again')).toBeOnTheScreen();
   });
 
   test('names the cause when the pasted text is no PIN', async () => {

@@ -1,13 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
+import { initiateSession } from '../../../src/core/protocol/session/initiateSession';
 import { getListenerAddress } from '../../support/pairingScenarios';
+import { RawPeer } from '../../support/RawPeer';
 import {
   advanceTime,
   createHousehold,
   createPairedDevices,
   getMonitor,
   openSingleView,
-  pairDevices,
 } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
 import type { TestDevice } from '../../support/TestDevice';
@@ -190,7 +191,35 @@ describe('a paired camera', () => {
 
   test('is paired again at its saved address when discovery fails', async () => {
     const { babyDevice, parentDevice, cameraId } = await createUndiscoverableCamera();
+    const { pin } = babyDevice.baby.pairing.openOffer();
+    parentDevice.parent.presence.startProbing('pairing');
+    await advanceTime(0);
 
-    expect(await pairDevices(babyDevice, parentDevice)).toBe(cameraId);
+    expect(await parentDevice.parent.pairing.pairWithPin(pin)).toMatchObject({ status: 'paired', cameraId });
   });
+
+  test('is listed among several open offers when discovery fails', async () => {
+    const { parentDevice, cameras } = await createHousehold(testbed, 2);
+    parentDevice.platform.host.setBlocked('multicast', true);
+    await parentDevice.restart();
+    for (const { babyDevice } of cameras) babyDevice.baby.pairing.openOffer();
+    parentDevice.parent.presence.startProbing('pairing');
+    await advanceTime(0);
+
+    const result = await parentDevice.parent.pairing.pairWithPin('123456');
+
+    expect(result).toMatchObject({ devices: [{ name: 'Room 1' }, { name: 'Room 2' }] });
+  });
+});
+
+test('keeps one connection when two addresses reach the same camera', async () => {
+  const babyDevice = await testbed.startBaby();
+  const peer = new RawPeer(testbed.network, babyDevice);
+  const sharedSecret = await peer.completePairing();
+  const { address, ...target } = peer.createTarget();
+
+  await initiateSession({ ...target, addresses: [address, { ...address }], sharedSecret });
+  await advanceTime(0);
+
+  expect(babyDevice.platform.transport.openSocketCount).toBe(1);
 });

@@ -111,6 +111,18 @@ describe('pairing again', () => {
     expect(monitor.state.link.status).toBe('live');
   });
 
+  test('keeps the new secret when a retry is still reading the deleted one', async () => {
+    const { babyDevice, parentDevice, monitor } = await createLiveDevices(testbed);
+    await unpairAllParents(babyDevice);
+    const slowRead = new Promise<null>((resolve) => setTimeout(() => resolve(null), 100));
+    jest.spyOn(parentDevice.platform.secretStore, 'get').mockReturnValueOnce(slowRead);
+    monitor.connection.retryNow();
+
+    await Promise.all([pairDevices(babyDevice, parentDevice), advanceTime(1_000)]);
+
+    expect(listPairingSecretRefs(parentDevice)).toHaveLength(1);
+  });
+
   test('leaves a camera as it is when another key claims its deviceId', async () => {
     const { babyDevice, parentDevice, cameraId } = await createPairedDevices(testbed);
     const secretsBefore = [...parentDevice.platform.secretStore.entries];

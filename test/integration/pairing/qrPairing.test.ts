@@ -48,6 +48,16 @@ test('pairs devices whose names have the greatest length in bytes', async () => 
   expect(parent.cameras.state.devices).toMatchObject([{ name }]);
 });
 
+test('pairs when the scanner decodes the name with another character set', async () => {
+  const name = '赤ちゃんの部屋のカメラ'.repeat(2);
+  const { parent } = await testbed.startParent();
+  const { qrCode } = openQrOffer(await testbed.startBaby({ name }));
+
+  await parent.pairing.pairWithQrCode(Buffer.from(qrCode).toString('latin1'));
+
+  expect(parent.cameras.state.devices).toMatchObject([{ name }]);
+});
+
 test('resolves id by discovery when host is out of date', async () => {
   const { babyDevice, pairing, qrCode } = await startWithQrCode();
   testbed.network.assignNewAddress(babyDevice.platform.host);

@@ -5,7 +5,7 @@ import type { SocketAddress } from '../../platform/Transport';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { getSavedAddress, type CameraRegistry } from '../cameras/CameraRegistry';
-import type { DiscoveryService } from './DiscoveryService';
+import type { DiscoveredDevice, DiscoveryService } from './DiscoveryService';
 import { locateDevice, type Presence } from './locateDevice';
 
 const MAX_CONCURRENT_PROBES = 8;
@@ -43,6 +43,18 @@ export class PresenceService {
   /** Returns the address at which `deviceId` reported an open offer to its latest probe. */
   findOfferAddress(deviceId: string): SocketAddress | undefined {
     return this.offerAddressesByDeviceId.get(deviceId);
+  }
+
+  /** Returns the discovered devices, then the paired cameras that reported an open offer without being discovered. */
+  listPairingCandidates(): DiscoveredDevice[] {
+    const { cameras, discovery } = this.dependencies;
+    const candidates = discovery.state.devices.map((device) => ({ ...device }));
+    for (const { remoteDeviceId: deviceId, name } of cameras.state.devices) {
+      const address = this.findOfferAddress(deviceId);
+      const isListed = candidates.some((candidate) => candidate.deviceId === deviceId);
+      if (address && !isListed) candidates.push({ deviceId, name, ...address });
+    }
+    return candidates;
   }
 
   startProbing(purpose: keyof typeof PROBE_INTERVALS_MS): Unsubscribe {

@@ -37,22 +37,23 @@ export class CameraPairing {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Without `deviceId`, the PIN goes to the one discovered device that has an open offer. */
+  /** Without `deviceId`, the PIN goes to the one device that has an open offer. */
   async pairWithPin(pinText: string, deviceId?: string): Promise<PairingResult> {
-    const { network, discovery, presence } = this.dependencies;
+    const { network, presence } = this.dependencies;
     const pin = parsePin(pinText);
     if (pin.status !== 'complete') return createFailure('invalidPin');
     if (!network.state.isOnWifi) return createFailure('noWifi');
 
-    const deviceIds = deviceId ? [deviceId] : discovery.state.devices.map((device) => device.deviceId);
+    const candidates = presence.listPairingCandidates();
+    const deviceIds = deviceId ? [deviceId] : candidates.map((device) => device.deviceId);
     if (this.listOpenOffers(deviceIds).length !== 1 || !presence.isProbingForPairing) {
       await presence.probeDevices(deviceIds);
     }
     const [offer, ...otherOffers] = this.listOpenOffers(deviceIds);
     if (!offer) return createFailure(this.explainMissingOffer(deviceIds));
     if (otherOffers.length > 0) {
-      const devices = discovery.state.devices.filter((device) => presence.findOfferAddress(device.deviceId));
-      return { status: 'severalOffers', devices: devices.map((device) => ({ ...device })) };
+      const devices = candidates.filter((device) => presence.findOfferAddress(device.deviceId));
+      return { status: 'severalOffers', devices };
     }
 
     const runCount = this.runCountByPin.get(pin.digits) ?? 0;

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { nameSchema } from '../../models/name';
 import { PROTOCOL_VERSION } from './plaintextMessages';
 import { createHexSchema, portSchema } from './schemaBuilders';
 
@@ -7,7 +6,8 @@ const versionedCodeSchema = z.object({ v: z.int(), id: z.uuid() });
 
 const pairingCodeSchema = versionedCodeSchema.extend({
   v: z.literal(PROTOCOL_VERSION),
-  name: nameSchema,
+  // A scanner has to guess the character set, so the stored name comes from the handshake.
+  name: z.string(),
   host: z.ipv4(),
   port: portSchema,
   nonce: createHexSchema(32),
