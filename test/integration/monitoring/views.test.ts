@@ -100,6 +100,33 @@ describe('the grid', () => {
     expect(listReceptions()).toMatchObject([WATCHED, WATCHED]);
   });
 
+  test('gives a new tile to a monitored camera before any other', async () => {
+    const { grid, getCamera, listReceptions } = await createOpenGrid(3);
+    grid.setSize(2);
+    grid.assignTile(1, getCamera(2).cameraId);
+    await advanceTime(1_000);
+    grid.setSize(1);
+
+    grid.setSize(2);
+    await advanceTime(0);
+
+    expect(listReceptions()).toMatchObject([WATCHED, STOPPED, WATCHED]);
+  });
+
+  test('on going back, stops a camera that lost its tile before it was live', async () => {
+    const { parentDevice, getCamera } = await createHousehold(testbed, 2);
+    getCamera(1).babyDevice.kill();
+    await openGrid(parentDevice);
+    parentDevice.parent.grid.setSize(1);
+    await advanceTime(0);
+
+    await closeLiveViews(parentDevice);
+
+    expect(parentDevice.parent.monitoring.state.monitors.map(({ cameraId }) => cameraId)).toEqual([
+      getCamera(0).cameraId,
+    ]);
+  });
+
   test('stops the camera of a cleared tile', async () => {
     const { grid, listReceptions } = await createOpenGrid(2);
 

@@ -25,10 +25,12 @@ export class GridService {
     this.disposables.addEffect([dependencies.cameras.state], () => this.updateState());
   }
 
-  /** Cameras that lose their tile stay monitored. New tiles take the cameras that have none. */
+  /** Cameras that lose their tile stay monitored. New tiles take the cameras that have none, monitored ones first. */
   setSize(size: GridSize): void {
     const { slots } = this.state;
-    const unassignedCameraIds = this.listCameraIds().filter((id) => !slots.includes(id));
+    const monitoredCameraIds = this.dependencies.monitoring.state.monitors.map(({ cameraId }) => cameraId);
+    const cameraIds = new Set([...monitoredCameraIds, ...this.listCameraIds()]);
+    const unassignedCameraIds = [...cameraIds].filter((id) => !slots.includes(id));
     this.saveLayout(createLayout(size, [...slots, ...unassignedCameraIds]));
   }
 

@@ -18,6 +18,8 @@ export class ViewMonitoring {
   /** Opened cameras that the plan's limit holds back. A camera that the user stopped is not among them. */
   private waitingCameraIds: string[];
   private gridCameraIds: string[];
+  /** Every camera that has had a tile since the grid was opened. */
+  private readonly tiledCameraIds = new Set<string>();
   private singleCameraId: string | null;
   /** The cameras that were monitored at the last update with Premium. */
   private premiumCameraIds: string[] = [];
@@ -63,8 +65,10 @@ export class ViewMonitoring {
     const gridCameraIds = this.listGridCameraIds();
     const openCameraIds = this.listOpenCameraIds();
 
-    const closedCameraIds = [this.singleCameraId, ...(isGridOpen ? [] : this.gridCameraIds)];
+    const closedCameraIds = [this.singleCameraId, ...(isGridOpen ? [] : this.tiledCameraIds)];
     this.stopNeverLiveCameras((id) => closedCameraIds.includes(id) && !openCameraIds.includes(id));
+    if (!isGridOpen) this.tiledCameraIds.clear();
+    for (const id of gridCameraIds) this.tiledCameraIds.add(id);
 
     if (!profile.state.premium) this.waitingCameraIds.push(...this.premiumCameraIds);
     const requestedCameraIds = openCameraIds.filter((id) => {
