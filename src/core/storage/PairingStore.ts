@@ -73,10 +73,13 @@ export class PairingStore<Device extends PairedDevice> {
     return true;
   }
 
-  /** Applies `changes` even when the write fails, so that a full disk cannot keep a camera muted or unreachable. */
-  updateOptimistically(device: Device, changes: Partial<Device>): void {
+  /**
+   * Applies `changes` even when the write fails, so that a full disk cannot keep a camera muted or unreachable.
+   * Returns false when the write fails.
+   */
+  updateOptimistically(device: Device, changes: Partial<Device>): boolean {
     Object.assign(device, changes);
-    if (this.findById(device.id)) this.repository.save(device);
+    return !this.findById(device.id) || this.repository.save(device);
   }
 
   deleteSecret(id: string): Promise<boolean> {

@@ -1,5 +1,6 @@
 import {
   advanceTime,
+  createLiveDevices,
   createPairedDevices,
   getMonitor,
   openSingleView,
@@ -121,6 +122,16 @@ describe('a failed write', () => {
     parentDevice.parent.cameras.renameCamera(cameraId, 'Crib');
 
     expect(parentDevice.parent.cameras.state.devices).toMatchObject([{ name: 'Nursery' }]);
+    expect(notices).toEqual([{ type: 'saveFailed' }]);
+  });
+
+  test('of the last seen time raises one notice, not one each minute', async () => {
+    const { parentDevice } = await createLiveDevices(testbed);
+    const notices = recordNotices(parentDevice);
+    parentDevice.platform.database.remainingWriteCount = 0;
+
+    await advanceTime(2 * 60_000);
+
     expect(notices).toEqual([{ type: 'saveFailed' }]);
   });
 

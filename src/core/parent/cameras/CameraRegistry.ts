@@ -20,6 +20,8 @@ const LAST_SEEN_RESOLUTION_MS = 60_000;
 export class CameraRegistry {
   readonly state: PairingStoreState<PairedCamera>;
   private readonly store: PairingStore<PairedCamera>;
+  /** False after a failed write, which would otherwise raise a notice every minute of the night. */
+  private canSaveLastSeen = true;
 
   constructor({ platform, storage }: Pick<DeviceServices, 'platform' | 'storage'>) {
     this.store = storage.cameras;
@@ -88,7 +90,9 @@ export class CameraRegistry {
 
   markAsSeen(camera: PairedCamera): void {
     if (Math.abs(Date.now() - (camera.lastSeenAt ?? 0)) < LAST_SEEN_RESOLUTION_MS) return;
-    this.store.updateOptimistically(camera, { lastSeenAt: Date.now() });
+    const lastSeenAt = Date.now();
+    if (this.canSaveLastSeen) this.canSaveLastSeen = this.store.updateOptimistically(camera, { lastSeenAt });
+    else camera.lastSeenAt = lastSeenAt;
   }
 }
 
