@@ -28,6 +28,19 @@ test.each(['ios', 'android'] as const)(
   },
 );
 
+test('each new Baby Device takes a default name from its own deviceId', async () => {
+  const { parent } = await testbed.headless.startParent();
+
+  for (const device of [await testbed.installApp(), await testbed.installApp()]) {
+    await device.pressButtons('Baby Device', 'Continue');
+  }
+
+  const { devices } = parent.discovery.state;
+  expect(devices).toHaveLength(2);
+  for (const { name, deviceId } of devices)
+    expect(name).toBe(`Nursery ${deviceId.slice(0, 4).toUpperCase()}`);
+});
+
 describe('the Permissions Gate', () => {
   test.each([
     { roleName: 'Baby Device', permission: 'microphone', homeText: '0 watching' },

@@ -87,6 +87,16 @@ describe('the lock', () => {
     expect(relaunchedParent.screen.getByText('Live')).toBeOnTheScreen();
   });
 
+  test('blocks the iOS back swipe', async () => {
+    const { parent } = await openLiveView(testbed);
+    const listSwipeableScreens = () => parent.screen.UNSAFE_queryAllByProps({ gestureEnabled: true });
+    expect(listSwipeableScreens()).not.toHaveLength(0);
+
+    await parent.pressButtons('Lock');
+
+    expect(listSwipeableScreens()).toHaveLength(0);
+  });
+
   test.each([
     { launchName: 'the same launch', isRestarted: false },
     { launchName: 'the next launch', isRestarted: true },

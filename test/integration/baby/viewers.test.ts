@@ -37,6 +37,15 @@ describe('admission', () => {
     expect([first.link.status, second.link.status]).toEqual(['live', 'premiumRequired']);
   });
 
+  test('refuses a second parent after the first has watched for longer than a reservation lasts', async () => {
+    const { babyDevice } = await createLiveDevices(testbed);
+    await advanceTime(2 * 60_000);
+
+    const second = await addViewer(babyDevice);
+
+    expect(second.link.status).toBe('premiumRequired');
+  });
+
   test('creates no peer connection for a refused parent', async () => {
     const { babyDevice } = await createLiveDevices(testbed);
     const createConnection = jest.spyOn(babyDevice.platform.webRtc, 'createConnection');
