@@ -18,17 +18,19 @@ function delayStatistics({ platform }: TestDevice, delaysMs: number[]) {
   }
 }
 
-test.each([{ delaysMs: [700] }, { delaysMs: [0, 0, 0, 1_200] }, { delaysMs: [0, 0, 0, 0, 0, 3_000] }])(
-  'statistics that take $delaysMs ms raise no alarm while audio plays',
-  async ({ delaysMs }) => {
-    const { parentDevice } = await createLiveDevices(testbed);
+test.each([
+  { delaysMs: [700] },
+  { delaysMs: [1_200] },
+  { delaysMs: [0, 0, 0, 1_200] },
+  { delaysMs: [0, 0, 0, 0, 0, 3_000] },
+])('statistics that take $delaysMs ms raise no alarm while audio plays', async ({ delaysMs }) => {
+  const { parentDevice } = await createLiveDevices(testbed);
 
-    delayStatistics(parentDevice, delaysMs);
-    await advanceTime(40_000);
+  delayStatistics(parentDevice, delaysMs);
+  await advanceTime(40_000);
 
-    expect(parentDevice.platform.haptics.vibrationCount).toBe(0);
-  },
-);
+  expect(parentDevice.platform.haptics.vibrationCount).toBe(0);
+});
 
 test('slow statistics raise no alarm before the audio has first been stable', async () => {
   const { parentDevice, cameraId } = await createPairedDevices(testbed);
@@ -54,6 +56,20 @@ test.each<[string, (babyDevice: TestDevice, hasFault: boolean) => void]>([
   for (let index = 0; index < 10; index += 1) {
     setFault(babyDevice, index % 2 === 0);
     await advanceTime(3_000);
+  }
+
+  expect(parentDevice.platform.audioSession.isAlarmPlaying).toBe(true);
+});
+
+test('statistics that are always stale do not hide a link that delivers audio only in bursts', async () => {
+  const { babyDevice, parentDevice } = await createLiveDevices(testbed);
+  delayStatistics(parentDevice, [900]);
+
+  for (let burstCount = 0; burstCount < 10; burstCount += 1) {
+    babyDevice.platform.host.setBlocked('udp', true);
+    await advanceTime(1_500);
+    babyDevice.platform.host.setBlocked('udp', false);
+    await advanceTime(100);
   }
 
   expect(parentDevice.platform.audioSession.isAlarmPlaying).toBe(true);

@@ -58,6 +58,7 @@ export class AudioContinuity {
 
     const audioProvenAtMs = isInterruptionRecent ? this.receivedAtMs : this.playedAtMs;
     const hasAudio = this.condition === 'playing' || this.condition === 'interrupted';
+    const wasContinuous = audioProvenAtMs - this.getContinuousSinceMs(facts) >= STABLE_AUDIO_MS;
     // A gap that is too short to change `condition` still counts.
     if (hasAudio && facts.progress?.isReceivingAudio) {
       // The wait for the first audio is not an outage.
@@ -65,10 +66,12 @@ export class AudioContinuity {
       this.hasPlayed = true;
       this.gapMs = 0;
     } else {
-      this.gapMs = nowMs - audioProvenAtMs;
+      // A burst of audio that is proven too late to end the gap must not shorten it.
+      const ongoingGapMs = this.gapMs > 0 && !wasContinuous ? this.gapMs + nowMs - this.lastGapAtMs : 0;
+      this.gapMs = Math.max(ongoingGapMs, nowMs - audioProvenAtMs);
       this.lastGapAtMs = nowMs;
     }
-    this.isStable = this.gapMs === 0 && audioProvenAtMs - this.getContinuousSinceMs(facts) >= STABLE_AUDIO_MS;
+    this.isStable = this.gapMs === 0 && wasContinuous;
     if (this.isStable) this.earlierGapsMs = 0;
   }
 
