@@ -89,10 +89,16 @@ export class MonitoringService {
   private updateMonitors(): void {
     const monitors = this.listMonitors();
     for (const monitor of monitors) monitor.update();
-    if (!monitors.some(({ link }) => link.isPlaybackStalled(performance.now()))) return;
-    this.dependencies.audioSession.requestUpdate();
-    // Playback that has stopped with an error resumes only after every receive stream was closed.
-    for (const { connection } of monitors) {
+    this.recoverStalledPlayback(monitors);
+  }
+
+  private recoverStalledPlayback(monitors: CameraMonitor[]): void {
+    const stalledMonitors = monitors.filter(({ link }) => link.isPlaybackStalled(performance.now()));
+    if (stalledMonitors.length === 0) return;
+    // An output that has stopped with an error resumes only after every receive stream was closed.
+    const hasOutputStopped = monitors.every(({ link }) => link.state.status !== 'live');
+    if (hasOutputStopped) this.dependencies.audioSession.requestUpdate();
+    for (const { connection } of hasOutputStopped ? monitors : stalledMonitors) {
       connection.rebuild();
       connection.closePreviousMedia();
     }

@@ -168,6 +168,18 @@ describe('when playback stalls with no event', () => {
     },
   );
 
+  test('reconnects only the stalled camera while another one plays', async () => {
+    const { parentDevice } = await createHousehold(testbed, 2);
+    await openGrid(parentDevice);
+    const { webRtc } = parentDevice.platform;
+
+    webRtc.connections[0]?.getTransceivers()[0]?.receiver.playedSamples.setRate(0);
+    await advanceTime(9_000);
+
+    const connectionStates = webRtc.connections.map(({ connectionState }) => connectionState);
+    expect(connectionStates).toEqual(['closed', 'connected', 'connected']);
+  });
+
   test('also closes the peer connection of a camera that is still connecting', async () => {
     const { parentDevice, getCamera, listReceptions } = await createHousehold(testbed, 2);
     parentDevice.parent.monitoring.startMonitoring(getCamera(0).cameraId);
