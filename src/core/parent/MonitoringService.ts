@@ -35,6 +35,10 @@ export class MonitoringService {
     return [...this.monitorsByCameraId.values()];
   }
 
+  listCameraIds(): string[] {
+    return [...this.monitorsByCameraId.keys()];
+  }
+
   /** Returns whether the camera is monitored afterwards. At the plan's limit it is not, and no other stops. */
   startMonitoring(cameraId: string): boolean {
     if (this.addMonitor(cameraId)) this.saveCameraIds();
@@ -57,7 +61,7 @@ export class MonitoringService {
 
   dispose(): void {
     this.unsubscribe();
-    this.removeMonitors([...this.monitorsByCameraId.keys()], 'stopped');
+    this.removeMonitors(this.listCameraIds(), 'stopped');
   }
 
   private getMaxLiveCameras(): number {
@@ -105,7 +109,7 @@ export class MonitoringService {
   }
 
   private saveCameraIds(): void {
-    this.dependencies.storage.preferences.set('monitoredCameraIds', [...this.monitorsByCameraId.keys()]);
+    this.dependencies.storage.preferences.set('monitoredCameraIds', this.listCameraIds());
   }
 
   private stopCamerasBeyondLimit(): void {

@@ -19,7 +19,7 @@ export class CameraAlarm {
   private silencedUntilMs = 0;
   private unattendedSinceMs = Infinity;
 
-  /** The app is unattended while it is locked, in night mode or in the background. */
+  /** A camera that has never been live alarms only while the app is unattended. */
   setUnattended(isUnattended: boolean): void {
     this.unattendedSinceMs = isUnattended ? Math.min(this.unattendedSinceMs, performance.now()) : Infinity;
   }

@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import { getOutputWarning, type OutputWarning } from '../../models/audioOutput';
 import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { Timer } from '../../runtime/Timer';
+import { isAppUnattended } from '../views/isAppUnattended';
 import type { LiveViewService } from '../views/LiveViewService';
 import type { Alerter } from './Alerter';
 import type { AudioOutputService } from './AudioOutputService';
@@ -52,10 +53,8 @@ export class LocalDeviceAlerts {
     const { lifecycle, audioOutput, alerter, liveView } = this.dependencies;
     const { output } = audioOutput.state;
     const warning = output && getOutputWarning(output);
-    const isUnattended =
-      !lifecycle.state.isForeground || liveView.state.isLocked || liveView.state.isNightMode;
     if (!warning) this.alertedOutputWarning = null;
-    if (!warning || warning === this.alertedOutputWarning || !isUnattended) return;
+    if (!warning || warning === this.alertedOutputWarning || !isAppUnattended(lifecycle, liveView)) return;
     this.alertedOutputWarning = warning;
     alerter.emitAlert(
       warning === 'volumeLow' ? { type: warning } : { type: warning, deviceName: output.deviceName },

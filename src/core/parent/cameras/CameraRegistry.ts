@@ -88,6 +88,12 @@ export class CameraRegistry {
     this.store.updateOptimistically(camera, { lastHost: host, lastPort: port });
   }
 
+  /** The Baby Device has deleted its secret. Without this device's copy, the camera is listed as needing to pair again. */
+  markAsUnpaired({ id }: PairedCamera): void {
+    // Deleting a secret that is already missing could remove the one that a new pairing is saving.
+    if (this.store.isPaired(id)) void this.store.deleteSecret(id);
+  }
+
   markAsSeen(camera: PairedCamera): void {
     if (Math.abs(Date.now() - (camera.lastSeenAt ?? 0)) < LAST_SEEN_RESOLUTION_MS) return;
     const lastSeenAt = Date.now();

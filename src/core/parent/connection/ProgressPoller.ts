@@ -31,14 +31,13 @@ export class ProgressPoller {
     continuousSinceMs: Infinity,
   };
   isVideoPolled = false;
-  private readonly previousCounters: InboundCounters = {
-    packetsReceived: 0,
-    jitterBufferEmittedCount: 0,
-    framesDecoded: 0,
-  };
   private readonly timer = new Timer();
+  private previousAudio = { packetsReceived: 0, jitterBufferEmittedCount: 0 };
+  private previousVideo = { framesDecoded: 0 };
+  /** A counter may have stopped right after this poll, so a rise proves only this time. */
   private previousPollAtMs = 0;
   private packetsReportedAtMs = -Infinity;
+  /** Advances by the duration of the played samples, and never passes the clock. */
   private playedUntilMs = -Infinity;
   private pollCount = 0;
   private isRunning = false;
@@ -59,7 +58,7 @@ export class ProgressPoller {
 
   private scheduleNextPoll(): void {
     const isStarting =
-      this.previousCounters.jitterBufferEmittedCount === 0 && this.pollCount < MAX_STARTUP_POLL_COUNT;
+      this.previousAudio.jitterBufferEmittedCount === 0 && this.pollCount < MAX_STARTUP_POLL_COUNT;
     const nextPollAtMs = this.previousPollAtMs + (isStarting ? STARTUP_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
     this.timer.start(Math.max(0, nextPollAtMs - performance.now()), () => void this.pollCounters());
   }
@@ -70,34 +69,40 @@ export class ProgressPoller {
       this.readCounters('audio'),
       this.isVideoPolled ? this.readCounters('video') : null,
     ]);
-    if (audio) this.updateContinuity(pollAtMs, audio);
-    // A counter may have stopped right after the previous poll, so only that time is proven.
-    const { progress, previousPollAtMs } = this;
-    if (this.updateCounter('packetsReceived', audio)) {
-      progress.audioReceivedAtMs = previousPollAtMs;
-      this.packetsReportedAtMs = performance.now();
-    }
-    progress.isReceivingAudio = pollAtMs - this.packetsReportedAtMs < MIN_AUDIO_GAP_MS;
-    if (this.updateCounter('jitterBufferEmittedCount', audio)) progress.audioPlayedAtMs = previousPollAtMs;
-    if (this.updateCounter('framesDecoded', video)) progress.videoDecodedAtMs = previousPollAtMs;
+    if (audio) this.recordAudio(audio, pollAtMs);
+    if (video) this.recordVideo(video);
+    this.progress.isReceivingAudio = pollAtMs - this.packetsReportedAtMs < MIN_AUDIO_GAP_MS;
+
     this.previousPollAtMs = pollAtMs;
     this.pollCount += 1;
     if (this.isRunning) this.scheduleNextPoll();
   }
 
-  private updateContinuity(pollAtMs: number, audio: InboundCounters): void {
-    const sampleCount = audio.jitterBufferEmittedCount - this.previousCounters.jitterBufferEmittedCount;
-    this.playedUntilMs = Math.min(this.playedUntilMs + sampleCount / SAMPLES_PER_MS, performance.now());
-    if (pollAtMs - this.playedUntilMs < MIN_AUDIO_GAP_MS) return;
-    this.playedUntilMs = performance.now();
-    this.progress.continuousSinceMs = this.playedUntilMs;
+  private recordAudio(audio: InboundCounters, pollAtMs: number): void {
+    const newPacketCount = audio.packetsReceived - this.previousAudio.packetsReceived;
+    const newSampleCount = audio.jitterBufferEmittedCount - this.previousAudio.jitterBufferEmittedCount;
+    this.previousAudio = audio;
+
+    if (newPacketCount > 0) {
+      this.progress.audioReceivedAtMs = this.previousPollAtMs;
+      this.packetsReportedAtMs = performance.now();
+    }
+    if (newSampleCount > 0) this.progress.audioPlayedAtMs = this.previousPollAtMs;
+    this.updateContinuity(newSampleCount / SAMPLES_PER_MS, pollAtMs);
   }
 
-  /** Returns whether the counter has risen. */
-  private updateCounter(name: keyof InboundCounters, counters: InboundCounters | null): boolean {
-    if (!counters) return false;
-    const hasRisen = counters[name] > this.previousCounters[name];
-    this.previousCounters[name] = counters[name];
-    return hasRisen;
+  private recordVideo(video: InboundCounters): void {
+    const newFrameCount = video.framesDecoded - this.previousVideo.framesDecoded;
+    this.previousVideo = video;
+    if (newFrameCount > 0) this.progress.videoDecodedAtMs = this.previousPollAtMs;
+  }
+
+  /** Restarts `continuousSinceMs` when playback has fallen behind the clock. */
+  private updateContinuity(playedDurationMs: number, pollAtMs: number): void {
+    const nowMs = performance.now();
+    this.playedUntilMs = Math.min(this.playedUntilMs + playedDurationMs, nowMs);
+    if (pollAtMs - this.playedUntilMs < MIN_AUDIO_GAP_MS) return;
+    this.playedUntilMs = nowMs;
+    this.progress.continuousSinceMs = nowMs;
   }
 }

@@ -23,9 +23,6 @@ export function subscribeToRetryTriggers(
     discovery.events.on('announced', (deviceId) => {
       if (deviceId === camera.remoteDeviceId) retryNow();
     }),
-    subscribeKey(profile.state, 'premium', (premium) => {
-      connection.openSession?.send({ type: 'setPremiumStatus', premium });
-      retryNow();
-    }),
+    subscribeKey(profile.state, 'premium', retryNow),
   ];
 }

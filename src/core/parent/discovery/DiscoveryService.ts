@@ -8,10 +8,8 @@ import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { parseAdvertisement, type AdvertisedDevice } from '../../protocol/messages/advertisement';
 import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { Timer } from '../../runtime/Timer';
+import { AdvertisementCache } from './AdvertisementCache';
 
-const MAX_DEVICE_COUNT = 64;
-/** A device that loses Wi-Fi cannot withdraw its advertisement, which then stays cached beside the next one. */
-const MAX_SERVICE_COUNT_PER_DEVICE = 3;
 const CONFIRMATION_TIMEOUT_MS = 5_000;
 const MIN_RESCAN_INTERVAL_MS = 10_000;
 
@@ -22,7 +20,7 @@ export class DiscoveryService {
   /** Holds each device once, with its most recent advertisement. */
   readonly state = proxy<{ devices: DiscoveredDevice[] }>({ devices: [] });
   readonly events = createNanoEvents<{ announced: (deviceId: string) => void }>();
-  private readonly devicesByInstanceName = new Map<string, DiscoveredDevice>();
+  private readonly cache = new AdvertisementCache();
   private readonly disposables = new DisposableGroup();
   private readonly confirmationTimer = new Timer();
   /** The services of the previous browse that the current one has not reported yet. */
@@ -41,7 +39,7 @@ export class DiscoveryService {
 
   /** Returns the advertised addresses of `deviceId`, newest first, then `knownAddress`. All are on a local subnet. */
   listAddresses(deviceId: string, knownAddress: SocketAddress | null): SocketAddress[] {
-    const addresses = this.listServices(deviceId).map(([, { host, port }]) => ({ host, port }));
+    const addresses = this.cache.listEntries(deviceId).map(([, { host, port }]) => ({ host, port }));
     if (knownAddress) addresses.push(knownAddress);
     return addresses
       .filter((address, index) => addresses.findIndex((other) => areAddressesEqual(address, other)) === index)
@@ -64,7 +62,7 @@ export class DiscoveryService {
     this.stopBrowse?.();
     this.stopBrowse = null;
     this.browseStartedAtMs = performance.now();
-    this.unconfirmedInstanceNames = new Set(this.devicesByInstanceName.keys());
+    this.unconfirmedInstanceNames = new Set(this.cache.listInstanceNames());
     if (!network.state.isOnWifi) {
       this.removeServices(this.unconfirmedInstanceNames);
       return;
@@ -80,32 +78,18 @@ export class DiscoveryService {
 
   private addService(service: ResolvedService): void {
     const device = parseAdvertisement(service, this.dependencies.network.state.addresses);
-    if (!device) return;
-    const isListed = this.listServices(device.deviceId).length > 0;
-    if (!isListed && this.state.devices.length >= MAX_DEVICE_COUNT) return;
-    const previousDevice = this.devicesByInstanceName.get(service.instanceName);
-    this.unconfirmedInstanceNames.delete(service.instanceName);
-    this.devicesByInstanceName.set(service.instanceName, device);
-    const excessServices = this.listServices(device.deviceId).slice(MAX_SERVICE_COUNT_PER_DEVICE);
-    this.removeServices(excessServices.map(([instanceName]) => instanceName));
-    if (!areAddressesEqual(device, previousDevice)) this.events.emit('announced', device.deviceId);
-  }
+    if (!device || !this.cache.hasCapacityFor(device.deviceId)) return;
 
-  /** Returns the newest first. */
-  private listServices(deviceId: string): [instanceName: string, device: DiscoveredDevice][] {
-    return [...this.devicesByInstanceName].filter(([, device]) => device.deviceId === deviceId).reverse();
+    const hasNewAddress = !areAddressesEqual(device, this.cache.findByInstanceName(service.instanceName));
+    this.unconfirmedInstanceNames.delete(service.instanceName);
+    this.cache.add(service.instanceName, device);
+    this.state.devices = this.cache.listDevices();
+    if (hasNewAddress) this.events.emit('announced', device.deviceId);
   }
 
   private removeServices(instanceNames: Iterable<string>): void {
-    for (const instanceName of instanceNames) this.devicesByInstanceName.delete(instanceName);
-    this.updateDevices();
-  }
-
-  private updateDevices(): void {
-    const devicesById = new Map(
-      [...this.devicesByInstanceName.values()].map((device) => [device.deviceId, device]),
-    );
-    this.state.devices = [...devicesById.values()];
+    for (const instanceName of instanceNames) this.cache.delete(instanceName);
+    this.state.devices = this.cache.listDevices();
   }
 }
 

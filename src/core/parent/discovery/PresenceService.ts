@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { proxy } from 'valtio/vanilla';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { SocketAddress } from '../../platform/Transport';
@@ -7,10 +6,7 @@ import { DisposableGroup } from '../../runtime/DisposableGroup';
 import { getSavedAddress, type CameraRegistry } from '../cameras/CameraRegistry';
 import type { DiscoveredDevice, DiscoveryService } from './DiscoveryService';
 import { locateDevice, type Presence } from './locateDevice';
-
-const MAX_CONCURRENT_PROBES = 8;
-/** A probe of an undiscovered camera usually waits for the connect timeout, so these never take every slot. */
-const MAX_CONCURRENT_UNDISCOVERED_PROBES = 6;
+import { ProbeQueue } from './ProbeQueue';
 
 /** Pairing must notice an offer that has just opened. */
 const PROBE_INTERVALS_MS = { cameraList: 5_000, pairing: 1_000 };
@@ -26,9 +22,7 @@ export class PresenceService {
   readonly state = proxy<{ presenceByDeviceId: Partial<Record<string, Presence>> }>({
     presenceByDeviceId: {},
   });
-  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_PROBES);
-  private readonly limitUndiscoveredConcurrency = pLimit(MAX_CONCURRENT_UNDISCOVERED_PROBES);
-  private readonly pendingProbes = new Map<string, Promise<void>>();
+  private readonly probeQueue = new ProbeQueue((deviceId) => this.probeDevice(deviceId));
   private readonly offerAddressesByDeviceId = new Map<string, SocketAddress>();
   private lastPairingProbeAtMs = -Infinity;
   private isDisposed = false;
@@ -64,7 +58,7 @@ export class PresenceService {
       if (this.isDisposed || !lifecycle.state.isForeground) return;
       if (purpose === 'pairing') this.lastPairingProbeAtMs = performance.now();
       if (discovery.state.devices.length === 0) discovery.requestRescan();
-      void this.probeDevices(this.listDeviceIds());
+      void this.probeDevices(this.listKnownDeviceIds());
     };
     disposables.addInterval(probeInForeground, PROBE_INTERVALS_MS[purpose]);
     disposables.add(
@@ -76,33 +70,21 @@ export class PresenceService {
   }
 
   async probeDevices(deviceIds: readonly string[]): Promise<void> {
-    await Promise.all(
-      deviceIds.map((deviceId) => this.pendingProbes.get(deviceId) ?? this.enqueueProbe(deviceId)),
-    );
+    const discoveredIds = this.listDiscoveredDeviceIds();
+    await Promise.all(deviceIds.map((id) => this.probeQueue.enqueue(id, discoveredIds.includes(id))));
   }
 
   dispose(): void {
     this.isDisposed = true;
   }
 
-  private listDeviceIds(): string[] {
-    const { cameras, discovery } = this.dependencies;
-    return [
-      ...cameras.state.devices.map((camera) => camera.remoteDeviceId),
-      ...discovery.state.devices.map((device) => device.deviceId),
-    ];
+  private listDiscoveredDeviceIds(): string[] {
+    return this.dependencies.discovery.state.devices.map(({ deviceId }) => deviceId);
   }
 
-  private enqueueProbe(deviceId: string): Promise<void> {
-    const runProbe = (): Promise<void> => this.limitConcurrency(() => this.probeDevice(deviceId));
-    const isDiscovered = this.dependencies.discovery.state.devices.some(
-      (device) => device.deviceId === deviceId,
-    );
-    const probe = (isDiscovered ? runProbe() : this.limitUndiscoveredConcurrency(runProbe)).finally(() =>
-      this.pendingProbes.delete(deviceId),
-    );
-    this.pendingProbes.set(deviceId, probe);
-    return probe;
+  private listKnownDeviceIds(): string[] {
+    const pairedIds = this.dependencies.cameras.state.devices.map(({ remoteDeviceId }) => remoteDeviceId);
+    return [...pairedIds, ...this.listDiscoveredDeviceIds()];
   }
 
   private async probeDevice(deviceId: string): Promise<void> {
@@ -114,7 +96,12 @@ export class PresenceService {
     if (camera && address) cameras.markAsSeen(camera);
     if (presence === 'open' && address) this.offerAddressesByDeviceId.set(deviceId, address);
     else this.offerAddressesByDeviceId.delete(deviceId);
-    const knownDeviceIds = this.listDeviceIds();
+    this.setPresence(deviceId, presence);
+  }
+
+  /** Also drops the entries of devices that are no longer paired or discovered. */
+  private setPresence(deviceId: string, presence: Presence): void {
+    const knownDeviceIds = this.listKnownDeviceIds();
     const entries = Object.entries({ ...this.state.presenceByDeviceId, [deviceId]: presence });
     this.state.presenceByDeviceId = Object.fromEntries(entries.filter(([id]) => knownDeviceIds.includes(id)));
   }

@@ -82,6 +82,9 @@ export class CameraMonitor {
       talkback: this.talkback.state,
     });
     this.disposables.add(
+      subscribeKey(dependencies.profile.state, 'premium', (premium) =>
+        this.connection.openSession?.send({ type: 'setPremiumStatus', premium }),
+      ),
       ...subscribeToRetryTriggers(dependencies, camera, this.connection),
       subscribeKey(camera, 'view', () => this.updateSpeaker()),
       subscribe(dependencies.lifecycle.state, () => this.update()),
@@ -154,10 +157,7 @@ export class CameraMonitor {
   }
 
   private handleDisconnect(reason: DisconnectReason): void {
-    const { cameras } = this.dependencies.storage;
-    // The Baby Device has deleted its copy, and a camera without a secret is listed as needing to pair again.
-    // Deleting a secret that is already missing could remove the one that a new pairing is saving.
-    if (reason === 'unpaired' && cameras.isPaired(this.camera.id)) void cameras.deleteSecret(this.camera.id);
+    if (reason === 'unpaired') this.dependencies.cameras.markAsUnpaired(this.camera);
     this.link.handleDisconnect(reason);
     this.settings.handleDisconnect();
     this.update();

@@ -3,7 +3,7 @@ import { NO_VIDEO, type VideoSubscription } from '../../models/videoSubscription
 import type { MediaTrack } from '../../platform/WebRtc';
 import type { Ref } from '../../runtime/Ref';
 import type { CameraConnection } from '../connection/CameraConnection';
-import { STALE_MEDIA_MS } from './AudioContinuity';
+import { STALE_MEDIA_MS } from './audioCondition';
 
 export interface VideoState {
   /** `paused` means that video is requested and no frame arrives, so the last frame must be covered. */

@@ -1,6 +1,6 @@
 import { getBatteryWarning, type DeviceStatus, type MicrophoneState } from '../../models/deviceStatus';
 import type { DisconnectReason } from '../connection/CameraConnection';
-import type { AudioCondition } from './AudioContinuity';
+import type { AudioCondition } from './audioCondition';
 
 const OFFLINE_DELAY_MS = 30_000;
 

@@ -1,5 +1,5 @@
 /** Lower levels count as silence: they span so few 16-bit steps that rounding alone moves them by several dB. */
-const SILENCE_LEVEL_DB = -80;
+const MIN_LEVEL_DB = -80;
 const WINDOW_LEVEL_COUNT = 120; // 30 s
 const MAX_DROPOUT_LEVEL_COUNT = 8; // 2 s
 const LOW_QUANTILE = 0.1;
@@ -16,12 +16,12 @@ export interface NoiseEstimate {
 }
 
 function getQuantile(sortedLevelsDb: number[], quantile: number): number {
-  return sortedLevelsDb[Math.floor(quantile * sortedLevelsDb.length)] ?? SILENCE_LEVEL_DB;
+  return sortedLevelsDb[Math.floor(quantile * sortedLevelsDb.length)] ?? MIN_LEVEL_DB;
 }
 
 /** A microphone that starts or restarts reports brief silence, which is not the room's floor. */
 function removeDropouts(levelsDb: number[]): number[] {
-  const audibleLevelsDb = levelsDb.filter((levelDb) => levelDb > SILENCE_LEVEL_DB);
+  const audibleLevelsDb = levelsDb.filter((levelDb) => levelDb > MIN_LEVEL_DB);
   const silentLevelCount = levelsDb.length - audibleLevelsDb.length;
   return silentLevelCount <= MAX_DROPOUT_LEVEL_COUNT ? audibleLevelsDb : [...levelsDb];
 }
@@ -32,7 +32,7 @@ export class NoiseEstimator {
   private backgroundDb = Infinity;
 
   addLevel(levelDb: number, levelCountSinceSound: number): NoiseEstimate {
-    this.levelsDb.push(Math.max(levelDb, SILENCE_LEVEL_DB));
+    this.levelsDb.push(Math.max(levelDb, MIN_LEVEL_DB));
     if (this.levelsDb.length > WINDOW_LEVEL_COUNT) this.levelsDb.shift();
 
     const sortedLevelsDb = removeDropouts(this.levelsDb).sort((left, right) => left - right);

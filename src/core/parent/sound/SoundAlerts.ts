@@ -46,8 +46,8 @@ export class SoundAlerts {
     const areLevelsMissing = areLevelsExpected && soundStatus === 'unknown';
     this.levelsMissingSinceMs = areLevelsMissing ? Math.min(this.levelsMissingSinceMs, nowMs) : Infinity;
     // A muted camera that sends audio and no levels could otherwise hide any sound.
-    if (this.state.isActive || nowMs - this.levelsMissingSinceMs >= MISSING_LEVEL_TIMEOUT_MS)
-      this.playChimeIfDue(nowMs);
+    const haveLevelsTimedOut = nowMs - this.levelsMissingSinceMs >= MISSING_LEVEL_TIMEOUT_MS;
+    if (this.state.isActive || haveLevelsTimedOut) this.playChimeIfDue(nowMs);
 
     if (this.state.isActive && !this.hasNotified && !lifecycle.state.isForeground) {
       this.hasNotified = true;

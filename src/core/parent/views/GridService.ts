@@ -28,8 +28,8 @@ export class GridService {
   /** Cameras that lose their tile stay monitored. New tiles take the cameras that have none, monitored ones first. */
   setSize(size: GridSize): void {
     const { slots } = this.state;
-    const monitoredCameraIds = this.dependencies.monitoring.state.monitors.map(({ cameraId }) => cameraId);
-    const cameraIds = new Set([...monitoredCameraIds, ...this.listCameraIds()]);
+    const monitoredCameraIds = this.dependencies.monitoring.listCameraIds();
+    const cameraIds = new Set([...monitoredCameraIds, ...this.listPairedCameraIds()]);
     const unassignedCameraIds = [...cameraIds].filter((id) => !slots.includes(id));
     this.saveLayout(createLayout(size, [...slots, ...unassignedCameraIds]));
   }
@@ -48,7 +48,7 @@ export class GridService {
     this.disposables.dispose();
   }
 
-  private listCameraIds(): string[] {
+  private listPairedCameraIds(): string[] {
     return this.dependencies.cameras.state.devices.map(({ id }) => id);
   }
 
@@ -59,7 +59,7 @@ export class GridService {
   }
 
   private updateState(): void {
-    const cameraIds = this.listCameraIds();
+    const cameraIds = this.listPairedCameraIds();
     const defaultSize = GRID_SIZES.find((size) => size >= cameraIds.length) ?? LARGEST_GRID_SIZE;
     const layout = this.customLayout ?? createLayout(defaultSize, cameraIds);
     this.state.size = layout.size;

@@ -4,7 +4,15 @@ import { DisposableGroup } from '../../runtime/DisposableGroup';
 import type { MonitoringService } from '../MonitoringService';
 import { getVideoSubscription } from './getVideoSubscription';
 import type { GridService } from './GridService';
+import { isAppUnattended } from './isAppUnattended';
 import type { LiveViewService } from './LiveViewService';
+import {
+  getOpenCameras,
+  listClosedCameraIds,
+  listNewlyOpenedCameraIds,
+  listOpenCameraIds,
+  type OpenCameras,
+} from './openCameras';
 
 interface Dependencies extends Pick<DeviceServices, 'events' | 'lifecycle' | 'profile'> {
   grid: GridService;
@@ -15,99 +23,84 @@ interface Dependencies extends Pick<DeviceServices, 'events' | 'lifecycle' | 'pr
 /** Makes monitoring follow the live views: opening a camera starts it, and only a visible camera sends video. */
 export class ViewMonitoring {
   private readonly disposables = new DisposableGroup();
-  /** Opened cameras that the plan's limit holds back. A camera that the user stopped is not among them. */
+  private previousCameras: OpenCameras;
+  /** Open cameras that the plan's limit holds back. A camera that the user stopped is not among them. */
   private waitingCameraIds: string[];
-  private gridCameraIds: string[];
-  /** Every camera that has had a tile since the grid was opened. */
-  private readonly tiledCameraIds = new Set<string>();
-  private singleCameraId: string | null;
-  /** The cameras that were monitored at the last update with Premium. */
+  /** The cameras that were monitored at the previous update, if it had Premium. */
   private premiumCameraIds: string[] = [];
 
   constructor(private readonly dependencies: Dependencies) {
     const { lifecycle, profile, grid, liveView, monitoring } = dependencies;
-    this.gridCameraIds = this.listGridCameraIds();
-    this.singleCameraId = liveView.state.singleCameraId;
-    this.waitingCameraIds = monitoring.isAtLimit ? this.listOpenCameraIds() : [];
+    this.previousCameras = getOpenCameras(liveView.state, grid.state);
+    this.waitingCameraIds = monitoring.isAtLimit ? listOpenCameraIds(this.previousCameras) : [];
     this.disposables.addEffect(
       [liveView.state, grid.state, monitoring.state, profile.state, lifecycle.state],
-      () => {
-        this.followOpenedCameras();
-        this.updateMonitors();
-      },
+      () => this.update(),
     );
   }
 
   stopAllMonitoring(): void {
     const { monitoring } = this.dependencies;
     this.waitingCameraIds = [];
-    monitoring.stopMonitoring(...monitoring.state.monitors.map(({ cameraId }) => cameraId));
+    monitoring.stopMonitoring(...monitoring.listCameraIds());
   }
 
   dispose(): void {
     this.disposables.dispose();
   }
 
-  private listGridCameraIds(): string[] {
-    const { grid, liveView } = this.dependencies;
-    return liveView.state.isGridOpen ? grid.state.slots.filter((id) => id !== null) : [];
+  private update(): void {
+    const { liveView, grid } = this.dependencies;
+    const previous = this.previousCameras;
+    const current = getOpenCameras(liveView.state, grid.state, previous);
+    this.stopNeverLiveCameras(listClosedCameraIds(previous, current));
+    this.startRequestedCameras(listOpenCameraIds(current), listNewlyOpenedCameraIds(previous, current));
+    this.previousCameras = current;
+
+    this.exitEmptyNightMode();
+    this.applyViewToMonitors();
   }
 
-  private listOpenCameraIds(): string[] {
-    return [this.dependencies.liveView.state.singleCameraId, ...this.listGridCameraIds()].filter(
-      (id) => id !== null,
-    );
-  }
-
-  private followOpenedCameras(): void {
-    const { liveView, monitoring, profile } = this.dependencies;
-    const { isGridOpen, singleCameraId } = liveView.state;
-    const gridCameraIds = this.listGridCameraIds();
-    const openCameraIds = this.listOpenCameraIds();
-
-    const closedCameraIds = [this.singleCameraId, ...(isGridOpen ? [] : this.tiledCameraIds)];
-    this.stopNeverLiveCameras((id) => closedCameraIds.includes(id) && !openCameraIds.includes(id));
-    if (!isGridOpen) this.tiledCameraIds.clear();
-    for (const id of gridCameraIds) this.tiledCameraIds.add(id);
-
-    if (!profile.state.premium) this.waitingCameraIds.push(...this.premiumCameraIds);
-    const requestedCameraIds = openCameraIds.filter((id) => {
-      const isNewlyOpened =
-        id === singleCameraId ? id !== this.singleCameraId : !this.gridCameraIds.includes(id);
-      return isNewlyOpened || this.waitingCameraIds.includes(id);
-    });
-    this.waitingCameraIds = requestedCameraIds.filter((id) => !monitoring.startMonitoring(id));
-    this.gridCameraIds = gridCameraIds;
-    this.singleCameraId = singleCameraId;
-    this.premiumCameraIds = profile.state.premium
-      ? monitoring.state.monitors.map(({ cameraId }) => cameraId)
-      : [];
-  }
-
-  private stopNeverLiveCameras(wasClosed: (cameraId: string) => boolean): void {
+  private stopNeverLiveCameras(closedCameraIds: string[]): void {
     const { monitoring, events } = this.dependencies;
     const cameras = monitoring
       .listMonitors()
-      .filter(({ camera, link }) => wasClosed(camera.id) && !link.state.hasBeenLive)
+      .filter(({ camera, link }) => closedCameraIds.includes(camera.id) && !link.state.hasBeenLive)
       .map(({ camera }) => camera);
     if (cameras.length === 0) return;
+
     monitoring.stopMonitoring(...cameras.map(({ id }) => id));
     events.emit('notice', { type: 'stoppedBeforeLive', cameraNames: cameras.map(({ name }) => name) });
   }
 
-  private updateMonitors(): void {
+  private startRequestedCameras(openCameraIds: string[], newlyOpenedCameraIds: string[]): void {
+    const { monitoring, profile } = this.dependencies;
+    const { premium } = profile.state;
+    // An open camera that the end of Premium has stopped waits like any other that is over the limit.
+    const downgradedCameraIds = premium ? [] : this.premiumCameraIds;
+    const requestedCameraIds = [...newlyOpenedCameraIds, ...this.waitingCameraIds, ...downgradedCameraIds];
+
+    const cameraIds = openCameraIds.filter((id) => requestedCameraIds.includes(id));
+    for (const id of cameraIds) monitoring.startMonitoring(id);
+    this.waitingCameraIds = cameraIds.filter((id) => !monitoring.findMonitor(id));
+    this.premiumCameraIds = premium ? monitoring.listCameraIds() : [];
+  }
+
+  /** A dark screen with a clock must never stand for a monitor that is off. */
+  private exitEmptyNightMode(): void {
+    const { liveView, monitoring } = this.dependencies;
+    if (!liveView.state.isNightMode || monitoring.state.monitors.length > 0) return;
+    liveView.setNightMode(false);
+    liveView.unlock();
+  }
+
+  private applyViewToMonitors(): void {
     const { lifecycle, grid, liveView, monitoring } = this.dependencies;
     const { isForeground } = lifecycle.state;
-    const view = liveView.state;
-    // A dark screen with a clock must never stand for a monitor that is off.
-    if (view.isNightMode && monitoring.state.monitors.length === 0) {
-      liveView.setNightMode(false);
-      liveView.unlock();
-    }
     for (const monitor of monitoring.listMonitors()) {
-      monitor.alarm.setUnattended(!isForeground || view.isLocked || view.isNightMode);
+      monitor.alarm.setUnattended(isAppUnattended(lifecycle, liveView));
       monitor.video.setSubscription(
-        isForeground ? getVideoSubscription(monitor.state, view, grid.state) : NO_VIDEO,
+        isForeground ? getVideoSubscription(monitor.state, liveView.state, grid.state) : NO_VIDEO,
       );
     }
   }
