@@ -8,7 +8,7 @@ import { PowerService } from '../device/PowerService';
 import type { AppEvents } from '../models/events';
 import type { Platform } from '../platform/Platform';
 import { PlanService } from '../profile/PlanService';
-import { loadProfile } from '../profile/ProfileService';
+import { loadProfile } from '../profile/loadProfile';
 import { DisposableGroup } from '../runtime/DisposableGroup';
 import { openStorage } from '../storage/openStorage';
 import { RoleService } from './RoleService';

@@ -26,7 +26,7 @@ type Dependencies = Pick<DeviceServices, 'platform' | 'storage' | 'lifecycle' | 
 /** A Parent Device is also checked for how it plays sound. */
 type CheckedRole = { role: 'baby' } | { role: 'parent'; outputState: { output: AudioOutput | null } };
 
-/** Lists the conditions of this device that could cost a night. */
+/** Lists the conditions of this device that could interrupt monitoring or silence an alarm. */
 export class NightCheck {
   readonly state: { items: NightCheckItem[]; hasBeenSeen: boolean };
   private readonly disposables = new DisposableGroup();

@@ -2,6 +2,6 @@ export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;
-  /** Vibrates once for up to a second, also in the background. */
+  /** Vibrates once for about a second, also in the background. */
   vibrate(): void;
 }

@@ -17,7 +17,7 @@ interface Dependencies {
   events: AppEvents;
 }
 
-/** Keeps the profile's `premium` flag in step with the store. A store failure keeps the cached flag. */
+/** Synchronizes the profile's `premium` flag with the store. A store failure keeps the cached flag. */
 export class PlanService {
   readonly state = proxy<{ pendingAction: PurchaseAction | null }>({ pendingAction: null });
   readonly dispose: Unsubscribe;

@@ -2,12 +2,10 @@ import { proxy } from 'valtio/vanilla';
 import { nameSchema } from '../models/name';
 import type { DeviceProfile } from '../models/records';
 import type { Role } from '../models/role';
-import type { SecretStore } from '../platform/SecretStore';
 import type { KeyPair } from '../protocol/crypto/keyPair';
 import type { LocalIdentity } from '../protocol/pairing/pairingHandshake';
 import type { Storage } from '../storage/openStorage';
 import { SINGLETON_ID } from '../storage/tables';
-import { loadIdentity } from './loadIdentity';
 
 /** This device's profile. A setter returns false, and changes nothing, when the write fails. */
 export class ProfileService {
@@ -49,16 +47,4 @@ export class ProfileService {
     Object.assign(this.state, changes);
     return true;
   }
-}
-
-export async function loadProfile(
-  repository: Storage['profiles'],
-  secretStore: SecretStore,
-): Promise<ProfileService> {
-  const [storedProfile] = repository.list();
-  const { profile, keyPair } = await loadIdentity(storedProfile, secretStore);
-  if (profile !== storedProfile && !repository.save({ ...profile, id: SINGLETON_ID })) {
-    throw new Error(`cannot save the profile with deviceId ${profile.deviceId}`);
-  }
-  return new ProfileService(repository, profile, keyPair);
 }

@@ -2,8 +2,8 @@ import { FakeProcess } from '../../../dev/fakes/FakeProcess';
 import { FakeDatabase } from '../../../dev/fakes/system/FakeDatabase';
 import { FakeSecretStore } from '../../../dev/fakes/system/FakeSecretStore';
 import { loadSqlJsInNode } from '../../../dev/fakes/system/loadSqlJsInNode';
+import { createPairedDevice } from './createPairedDevice';
 import { openStorage } from './openStorage';
-import { createPairedDevice } from './PairingStore';
 
 const OLD_SECRET = new Uint8Array(32).fill(1);
 const NEW_SECRET = new Uint8Array(32).fill(2);
@@ -57,7 +57,7 @@ test('keeps a new secret that is saved during a slow read', async () => {
   expect(await parents.getSecret(parent)).toEqual(NEW_SECRET);
 });
 
-test('forgets a secret that is deleted during a slow read', async () => {
+test('does not restore a secret that is deleted during a slow read', async () => {
   const { parents, parent, secretStore } = await openStoreWithParent();
   delayNextRead(secretStore);
 

@@ -1,5 +1,4 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { v4 as createUuid } from 'uuid';
 import { proxy } from 'valtio/vanilla';
 import type { PairedDevice, RemoteIdentity } from '../models/records';
 import type { SecretStore } from '../platform/SecretStore';
@@ -130,18 +129,4 @@ export class PairingStore<Device extends PairedDevice> {
       ? [...idsWithoutSecret, id]
       : idsWithoutSecret.filter((other) => other !== id);
   }
-}
-
-/** Creates the fields that a new PairedCamera and a new PairedParent share. */
-export function createPairedDevice(identity: RemoteIdentity, name: string): PairedDevice {
-  const id = createUuid();
-  const { remoteDeviceId, remotePublicKey } = identity;
-  return {
-    id,
-    remoteDeviceId,
-    remotePublicKey,
-    name,
-    sharedSecretRef: `pairing.${id}`,
-    createdAt: Date.now(),
-  };
 }

@@ -36,6 +36,7 @@ export async function openStorage(
     connection.execute('PRAGMA journal_mode = WAL');
     migrateDatabase(connection);
     const gridLayouts = new Repository(connection, GRID_TABLE, onWriteError);
+    // An invalid row must throw here, not when the Parent role first reads it.
     gridLayouts.list();
     return {
       profiles: new Repository(connection, PROFILE_TABLE, onWriteError),

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { createFakePlatform, type FakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { loadSqlJsInNode } from '../../../dev/fakes/system/loadSqlJsInNode';
 import { AppStartup } from '../../../src/core/app/AppStartup';
-import { loadProfile } from '../../../src/core/profile/ProfileService';
+import { loadProfile } from '../../../src/core/profile/loadProfile';
 import { createKeyPair } from '../../../src/core/protocol/crypto/keyPair';
 import { openStorage } from '../../../src/core/storage/openStorage';
 import { advanceTime, createPairedDevices } from '../../support/scenarios';

@@ -2,7 +2,7 @@ import type { SourceCounters } from '../../media/stats';
 import { SOUND_LEVEL_INTERVAL_MS } from '../../models/soundLevel';
 import type { ViewerService } from '../viewers/ViewerService';
 import type { ViewerMedia } from '../viewers/ViewerMedia';
-import { measureLevelDb } from './measureLevel';
+import { measureLevelDb } from './measureLevelDb';
 import type { MicrophoneService } from './MicrophoneService';
 
 /** Measures the microphone through one viewer's sender, and sends the level to all viewers as the heartbeat. */

@@ -8,7 +8,7 @@ import { SerialQueue } from '../../runtime/SerialQueue';
 import { Timer } from '../../runtime/Timer';
 
 /** One second of levels. */
-const FAULTY_LEVEL_LIMIT = 4;
+const MAX_FAULTY_LEVEL_COUNT = 4;
 const REOPEN_DELAY_MS = 3_000;
 
 interface MicrophoneServiceState {
@@ -39,7 +39,7 @@ export class MicrophoneService {
       return;
     }
     this.faultyLevelCount += 1;
-    if (this.faultyLevelCount === FAULTY_LEVEL_LIMIT)
+    if (this.faultyLevelCount === MAX_FAULTY_LEVEL_COUNT)
       this.setFault(levelDb === null ? 'unavailable' : 'silent');
   }
 

@@ -9,7 +9,7 @@ import type { CompletedPairing, LocalIdentity } from '../../protocol/pairing/pai
 import { OFFER_LIFETIME_MS, PairingOffer } from '../../protocol/pairing/PairingOffer';
 import type { PairingHost } from '../../protocol/pairing/respondToPairing';
 import { Timer } from '../../runtime/Timer';
-import { createPairedDevice } from '../../storage/PairingStore';
+import { createPairedDevice } from '../../storage/createPairedDevice';
 import type { Advertiser } from '../network/Advertiser';
 
 export interface OpenOffer {

@@ -15,7 +15,7 @@ interface Dependencies {
   viewers: ViewerService;
 }
 
-/** Keeps every viewer in step with this device's camera settings and health. */
+/** Sends this device's camera settings and status to each new viewer, and to all viewers after a change. */
 export class StatusReporter {
   private readonly disposables = new DisposableGroup();
   private readonly lastJsonByType = new Map<string, string>();

@@ -3,8 +3,8 @@ import type { CaptureConstraints } from '../../platform/MediaCapture';
 import type { RtpEncoding } from '../../platform/WebRtc';
 
 const BITS_PER_PIXEL = 0.1;
-const MIN_BITRATE_LIMIT = 150_000;
-const MAX_BITRATE_LIMIT = 4_000_000;
+const MIN_BITRATE_LIMIT_BPS = 150_000;
+const MAX_BITRATE_LIMIT_BPS = 4_000_000;
 const TILE_FRAME_RATE = 15;
 // Some hardware encoders refuse smaller frames.
 const MIN_HEIGHT = 180;
@@ -16,6 +16,6 @@ export function getVideoEncoding({ maxHeight }: VideoSubscription, capture: Capt
     scaleResolutionDownBy > 1 ? Math.min(TILE_FRAME_RATE, capture.frameRate) : capture.frameRate;
   const pixelsPerSecond = (capture.width * capture.height * maxFramerate) / scaleResolutionDownBy ** 2;
   const bitrate = Math.round(pixelsPerSecond * BITS_PER_PIXEL);
-  const maxBitrate = Math.max(MIN_BITRATE_LIMIT, Math.min(bitrate, MAX_BITRATE_LIMIT));
+  const maxBitrate = Math.max(MIN_BITRATE_LIMIT_BPS, Math.min(bitrate, MAX_BITRATE_LIMIT_BPS));
   return { active: true, scaleResolutionDownBy, maxFramerate, maxBitrate };
 }

@@ -2,7 +2,7 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import type { Alert } from '../../models/events';
 import { logRejection } from '../../runtime/logRejection';
 
-/** The ways, short of the alarm, in which the app gets a parent's attention. */
+/** Emits alerts, chimes and vibrations. The alarm belongs to `AlarmPlayer`. */
 export class Alerter {
   constructor(private readonly dependencies: Pick<DeviceServices, 'platform' | 'events'>) {}
 

@@ -7,9 +7,9 @@ import {
 } from '../../models/deviceStatus';
 import type { Alerter } from './Alerter';
 
-/** A phone at the edge of a thermal level crosses it again and again. */
+/** A temperature near a thermal threshold crosses it repeatedly. */
 const MIN_HEAT_ALERT_INTERVAL_MS = 30 * 60_000;
-/** A battery on a weak charger does the same at a warning level. */
+/** A battery on a weak charger crosses a warning level repeatedly. */
 const BATTERY_HYSTERESIS = 0.05;
 
 /** Chimes once when one phone's battery falls to a warning level, and when the phone becomes hot. */

@@ -12,7 +12,8 @@ import { DEFAULT_VIEW_PREFS, type ViewPrefs } from '../../models/viewPrefs';
 import type { SocketAddress } from '../../platform/Transport';
 import type { CompletedPairing } from '../../protocol/pairing/pairingHandshake';
 import { logRejection } from '../../runtime/logRejection';
-import { createPairedDevice, type PairingStore, type PairingStoreState } from '../../storage/PairingStore';
+import { createPairedDevice } from '../../storage/createPairedDevice';
+import type { PairingStore, PairingStoreState } from '../../storage/PairingStore';
 
 const LAST_SEEN_RESOLUTION_MS = 60_000;
 

@@ -73,6 +73,7 @@ export class CameraConnection {
     this.closePreviousMedia();
   }
 
+  /** `this.phase === phase` is false once a session has started, or a retry or `close` has replaced this attempt. */
   private async connect(): Promise<void> {
     const { platform, cameras } = this.dependencies;
     const phase: Phase = { name: 'readingSecret' };

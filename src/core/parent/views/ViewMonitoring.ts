@@ -86,7 +86,7 @@ export class ViewMonitoring {
     this.premiumCameraIds = premium ? monitoring.listCameraIds() : [];
   }
 
-  /** A dark screen with a clock must never stand for a monitor that is off. */
+  /** Night mode implies that monitoring is on, so it ends with the last monitored camera. */
   private exitEmptyNightMode(): void {
     const { liveView, monitoring } = this.dependencies;
     if (!liveView.state.isNightMode || monitoring.state.monitors.length > 0) return;

@@ -12,6 +12,6 @@ test('rejects an ephemeral key that is among the last 256', () => {
   expect(() => createGuardAfterKeys(256).rejectReplay(numberToBytesBE(0, 32))).toThrow(ProtocolError);
 });
 
-test('remembers no more than 256 ephemeral keys', () => {
+test('stores at most 256 ephemeral keys', () => {
   expect(() => createGuardAfterKeys(257).rejectReplay(numberToBytesBE(0, 32))).not.toThrow();
 });

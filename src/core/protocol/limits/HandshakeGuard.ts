@@ -9,18 +9,18 @@ const MAX_RECENT_KEY_COUNT = 256;
 /** Limits the curve operations that other devices can cause, since each blocks the JavaScript thread. */
 export class HandshakeGuard {
   /** For each host, the time at which its token bucket is full again. */
-  private readonly bucketFullAtMs = new Map<string, number>();
+  private readonly fullAtMsByHost = new Map<string, number>();
   private readonly recentEphemeralKeys: string[] = [];
 
   consumeRateToken(remoteHost: string): void {
     const nowMs = performance.now();
-    for (const [host, fullAtMs] of this.bucketFullAtMs) {
-      if (fullAtMs <= nowMs) this.bucketFullAtMs.delete(host);
+    for (const [host, fullAtMs] of this.fullAtMsByHost) {
+      if (fullAtMs <= nowMs) this.fullAtMsByHost.delete(host);
     }
-    const fullAtMs = (this.bucketFullAtMs.get(remoteHost) ?? nowMs) + TOKEN_REFILL_INTERVAL_MS;
+    const fullAtMs = (this.fullAtMsByHost.get(remoteHost) ?? nowMs) + TOKEN_REFILL_INTERVAL_MS;
     if (fullAtMs - nowMs > MAX_TOKEN_COUNT * TOKEN_REFILL_INTERVAL_MS)
       throw new RejectionError('rateLimited');
-    this.bucketFullAtMs.set(remoteHost, fullAtMs);
+    this.fullAtMsByHost.set(remoteHost, fullAtMs);
   }
 
   /** `firstMessage` is handshake message 1, which begins with the initiator's ephemeral key. */

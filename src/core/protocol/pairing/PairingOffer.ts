@@ -13,7 +13,7 @@ export class PairingOffer {
   readonly offerId = deriveOfferId(this.nonce);
   /** Wall-clock time, because a monotonic clock stops while the device sleeps. */
   readonly expiresAt = Date.now() + OFFER_LIFETIME_MS;
-  private attemptsLeft = MAX_PIN_ATTEMPTS;
+  private remainingAttemptCount = MAX_PIN_ATTEMPTS;
   private finishedAttemptCount = 0;
   private isRevoked = false;
 
@@ -21,7 +21,7 @@ export class PairingOffer {
   constructor(private readonly onLocked: () => void) {}
 
   getStatus(): 'open' | 'expired' | 'locked' {
-    if (this.attemptsLeft === 0) return 'locked';
+    if (this.remainingAttemptCount === 0) return 'locked';
     return this.isCurrent() ? 'open' : 'expired';
   }
 
@@ -33,7 +33,7 @@ export class PairingOffer {
   /** Spends one attempt before `attempt` starts and never refunds it, so parallel and abandoned runs count. */
   async runPinAttempt(attempt: () => Promise<void>): Promise<void> {
     this.assertOpen();
-    this.attemptsLeft -= 1;
+    this.remainingAttemptCount -= 1;
     try {
       await attempt();
     } finally {

@@ -4,18 +4,33 @@ import { getNameSuffix } from '../models/name';
 import type { DeviceProfile } from '../models/records';
 import type { SecretStore } from '../platform/SecretStore';
 import { createKeyPair, type KeyPair } from '../protocol/crypto/keyPair';
+import type { Storage } from '../storage/openStorage';
 import { StorageError } from '../storage/StorageError';
+import { SINGLETON_ID } from '../storage/tables';
+import { ProfileService } from './ProfileService';
 
-export interface LoadedIdentity {
+interface LoadedIdentity {
   profile: DeviceProfile;
   keyPair: KeyPair;
+}
+
+export async function loadProfile(
+  repository: Storage['profiles'],
+  secretStore: SecretStore,
+): Promise<ProfileService> {
+  const [storedProfile] = repository.list();
+  const { profile, keyPair } = await loadIdentity(storedProfile, secretStore);
+  if (profile !== storedProfile && !repository.save({ ...profile, id: SINGLETON_ID })) {
+    throw new Error(`cannot save the profile with deviceId ${profile.deviceId}`);
+  }
+  return new ProfileService(repository, profile, keyPair);
 }
 
 /**
  * Returns `storedProfile` with its key. A device without a key, new or restored from a copy of the database,
  * takes a new key and a new deviceId. A key that cannot be read is never replaced.
  */
-export async function loadIdentity(
+async function loadIdentity(
   storedProfile: DeviceProfile | undefined,
   secretStore: SecretStore,
 ): Promise<LoadedIdentity> {
