@@ -122,10 +122,10 @@ test('acceptance 8: choosing 0.5× switches the Baby preview, and the parent con
 test('acceptance 9: within 2 seconds, the Baby Device shows 1 viewer and the name of the parent', async () => {
   const { baby, parent } = await openBothApps(testbed);
   expect(baby.screen.getByText('0 watching')).toBeOnTheScreen();
-  const deadline = Date.now() + 2_000;
+  const deadlineAt = Date.now() + 2_000;
 
   await parent.pressButtons('Nursery');
-  await advanceScreens(deadline - Date.now());
+  await advanceScreens(deadlineAt - Date.now());
 
   expect(baby.screen.getByText('1 watching · Bedroom phone')).toBeOnTheScreen();
 });

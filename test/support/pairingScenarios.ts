@@ -31,3 +31,7 @@ export function openQrOffer(babyDevice: TestDevice) {
 export function listViewerNames(babyDevice: TestDevice) {
   return babyDevice.baby.viewers.state.viewers.map(({ parentName }) => parentName);
 }
+
+export function listPairingSecretRefs(device: TestDevice) {
+  return [...device.platform.secretStore.entries.keys()].filter((key) => key.startsWith('pairing.'));
+}

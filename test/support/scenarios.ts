@@ -18,6 +18,11 @@ export async function pairDevices(babyDevice: TestDevice, parentDevice: TestDevi
   return result.cameraId;
 }
 
+export async function unpairAllParents({ baby }: TestDevice) {
+  for (const { id } of baby.pairedParents.state.devices) await baby.viewers.unpairParent(id);
+  await advanceTime(0);
+}
+
 export function getMonitor(parentDevice: TestDevice, cameraId: string) {
   const monitor = parentDevice.parent.monitoring.findMonitor(cameraId);
   if (!monitor) throw new Error(`camera ${cameraId} is not monitored`);
@@ -79,6 +84,11 @@ export async function closeLiveViews(parentDevice: TestDevice) {
 export async function setForeground(device: TestDevice, isForeground: boolean) {
   device.platform.lifecycle.setForeground(isForeground);
   await advanceTime(0);
+}
+
+export async function returnFromSystemSettings(device: TestDevice) {
+  await setForeground(device, false);
+  await setForeground(device, true);
 }
 
 /** Returns a list to which every later notice of the device's current launch is appended. */

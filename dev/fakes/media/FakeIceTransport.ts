@@ -16,14 +16,14 @@ export class FakeIceTransport {
   constructor(readonly host: NetworkHost) {}
 
   get hasConnected(): boolean {
-    return this.uptime.lastRiseTimeMs !== null;
+    return this.uptime.lastRisingAtMs !== null;
   }
 
   /** Like the real state, it stays `connected` for seconds after the link is lost. */
   get state(): string {
-    const lastUpTimeMs = this.uptime.lastRiseTimeMs;
-    if (lastUpTimeMs === null) return this.remoteCandidates.size > 0 ? 'connecting' : 'new';
-    const downtimeMs = performance.now() - lastUpTimeMs;
+    const lastUpAtMs = this.uptime.lastRisingAtMs;
+    if (lastUpAtMs === null) return this.remoteCandidates.size > 0 ? 'connecting' : 'new';
+    const downtimeMs = performance.now() - lastUpAtMs;
     if (downtimeMs >= FAILED_TIMEOUT_MS) return 'failed';
     return downtimeMs >= DISCONNECTED_TIMEOUT_MS ? 'disconnected' : 'connected';
   }

@@ -16,7 +16,7 @@ import { FakeRtpReceiver } from './FakeRtpReceiver';
 import { FakeRtpSender } from './FakeRtpSender';
 import { canSend, type FakeSession, formatSdp, getDirection, intersectDirections, parseSdp } from './fakeSdp';
 
-interface FakeTransceiver extends RtpTransceiver {
+export interface FakeTransceiver extends RtpTransceiver {
   readonly kind: MediaKind;
   readonly sender: FakeRtpSender;
   readonly receiver: FakeRtpReceiver;

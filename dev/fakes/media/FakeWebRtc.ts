@@ -1,6 +1,6 @@
 import type { FakeSystem } from '../FakeSystem';
 import type { FakeCapture } from './FakeCapture';
-import { FakePeerConnection } from './FakePeerConnection';
+import { FakePeerConnection, type FakeTransceiver } from './FakePeerConnection';
 import type { MediaRouter } from './MediaRouter';
 
 /** The ground truth about the media that reaches a device, whatever its app believes. */
@@ -42,6 +42,10 @@ export class FakeWebRtc {
     return this.connections.filter(({ signalingState }) => signalingState !== 'closed');
   }
 
+  listOpenTransceivers(): FakeTransceiver[] {
+    return this.openConnections.flatMap((connection) => connection.getTransceivers());
+  }
+
   createConnection(): FakePeerConnection {
     const connection = this.router.addConnection(
       (id) => new FakePeerConnection(id, this.system, this.capture, () => this.handleChange()),
@@ -63,7 +67,7 @@ export class FakeWebRtc {
       isAudible: receivers.some(({ isAudible }) => isAudible),
       isVideoFlowing: videoHeight !== null,
       videoHeight,
-      lastAudioPlayedAtMs: findMaximum(receivers.map(({ playedSamples }) => playedSamples.lastRiseTimeMs)),
+      lastAudioPlayedAtMs: findMaximum(receivers.map(({ playedSamples }) => playedSamples.lastRisingAtMs)),
     };
   }
 

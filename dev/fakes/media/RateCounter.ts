@@ -2,11 +2,11 @@
 export class RateCounter {
   private baseValue = 0;
   private ratePerSecond = 0;
-  private rateChangeTimeMs = 0;
-  private stopTimeMs: number | null = null;
+  private rateChangedAtMs = 0;
+  private stoppedAtMs: number | null = null;
 
   get value(): number {
-    return this.baseValue + (this.ratePerSecond * (performance.now() - this.rateChangeTimeMs)) / 1_000;
+    return this.baseValue + (this.ratePerSecond * (performance.now() - this.rateChangedAtMs)) / 1_000;
   }
 
   get isRising(): boolean {
@@ -14,15 +14,15 @@ export class RateCounter {
   }
 
   /** The latest `performance.now()` at which the counter was rising; null when it never was. */
-  get lastRiseTimeMs(): number | null {
-    return this.isRising ? performance.now() : this.stopTimeMs;
+  get lastRisingAtMs(): number | null {
+    return this.isRising ? performance.now() : this.stoppedAtMs;
   }
 
   setRate(ratePerSecond: number): void {
     if (ratePerSecond === this.ratePerSecond) return;
     this.baseValue = this.value;
-    this.stopTimeMs = this.lastRiseTimeMs;
-    this.rateChangeTimeMs = performance.now();
+    this.stoppedAtMs = this.lastRisingAtMs;
+    this.rateChangedAtMs = performance.now();
     this.ratePerSecond = ratePerSecond;
   }
 }

@@ -195,7 +195,7 @@ describe('the indicator, within 2 s,', () => {
     expect(babyDevice.baby.viewers.state.viewers).toMatchObject([{ status: 'reconnecting' }]);
   });
 
-  test('tells watching from listening', async () => {
+  test('distinguishes watching from listening', async () => {
     const { babyDevice, parentDevice } = await createLiveDevices(testbed);
     expect(babyDevice.baby.viewers.state.viewers).toMatchObject([{ isWatching: true }]);
 

@@ -1,4 +1,4 @@
-import { advanceTime, createLiveDevices, setForeground } from '../../support/scenarios';
+import { advanceTime, createLiveDevices, setForeground, unpairAllParents } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
 import { LINK_FAULTS } from './linkFaults';
 
@@ -108,9 +108,7 @@ describe.each(['foreground', 'background'])('with the parent app in the %s', (ap
   test('alarms at once when the Baby Device unpairs the parent', async () => {
     const { babyDevice, monitor, platform } = await createDevices();
 
-    for (const { id } of babyDevice.baby.pairedParents.state.devices)
-      await babyDevice.baby.viewers.unpairParent(id);
-    await advanceTime(0);
+    await unpairAllParents(babyDevice);
 
     expect(monitor.state.link.status).toBe('unpaired');
     expect(platform.audioSession.isAlarmPlaying).toBe(true);
@@ -193,7 +191,7 @@ test('lowers the quality, then stops the video, as the Baby Device heats up', as
   expect(videoHeights).toEqual([720, 480, null]);
 });
 
-test('chimes once for a battery that hovers at a warning level on a weak charger', async () => {
+test('chimes once for a battery that oscillates around a warning level on a weak charger', async () => {
   const { babyDevice, parentDevice } = await createLiveDevices(testbed);
 
   for (const batteryLevel of [0.1, 0.11, 0.1, 0.11, 0.1]) {

@@ -4,6 +4,7 @@ import {
   getMonitor,
   pairDevices,
   setForeground,
+  unpairAllParents,
   type PairOptions,
 } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
@@ -201,8 +202,7 @@ describe('the secret', () => {
 
   test('of a new pairing reconnects an unpaired camera at once', async () => {
     const { babyDevice, parentDevice, isAudible } = await createDevices();
-    for (const { id } of babyDevice.baby.pairedParents.state.devices)
-      await babyDevice.baby.viewers.unpairParent(id);
+    await unpairAllParents(babyDevice);
     await advanceTime(20_000);
 
     await pairDevices(babyDevice, parentDevice);

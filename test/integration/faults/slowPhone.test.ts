@@ -6,7 +6,7 @@ const testbed = setUpTestbed();
 
 /** Delays each receiver's statistics by the entries of `delaysMs`, in rotation. */
 function delayStatistics({ platform }: TestDevice, delaysMs: number[]) {
-  const transceivers = platform.webRtc.openConnections.flatMap((connection) => connection.getTransceivers());
+  const transceivers = platform.webRtc.listOpenTransceivers();
   for (const { receiver } of transceivers) {
     const getStats = receiver.getStats.bind(receiver);
     let callCount = 0;

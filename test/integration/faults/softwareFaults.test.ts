@@ -57,7 +57,7 @@ describe('a native call that never settles', () => {
     const { parentDevice, monitor } = await createLiveDevices(testbed);
     const { webRtc, haptics } = parentDevice.platform;
 
-    for (const { receiver } of webRtc.openConnections.flatMap((connection) => connection.getTransceivers()))
+    for (const { receiver } of webRtc.listOpenTransceivers())
       jest.spyOn(receiver, 'getStats').mockImplementation(createPendingPromise);
     await advanceTime(15_000);
 

@@ -58,8 +58,8 @@ export class PairingChecker {
   }
 
   private checkStatus({ state: { link, sound } }: CameraMonitor) {
-    const isReassuring = link.status === 'live' || sound.status === 'quiet';
-    return !isReassuring || this.getTimeWithoutAudioMs() < MAX_STALE_STATUS_MS;
+    const isLiveOrQuiet = link.status === 'live' || sound.status === 'quiet';
+    return !isLiveOrQuiet || this.getTimeWithoutAudioMs() < MAX_STALE_STATUS_MS;
   }
 
   private checkIndicator() {
@@ -72,7 +72,7 @@ export class PairingChecker {
 
   private checkPlanLimit() {
     const { webRtc, premiumStore } = this.pairing.parentDevice.platform;
-    const transceivers = webRtc.openConnections.flatMap((connection) => connection.getTransceivers());
+    const transceivers = webRtc.listOpenTransceivers();
     const audioStreamCount = transceivers.filter(({ receiver }) => receiver.audioPackets.isRising).length;
     return premiumStore.isOwned || audioStreamCount <= MAX_FREE_CAMERAS;
   }

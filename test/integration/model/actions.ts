@@ -11,7 +11,7 @@ function moveDevice({ network }: Pairing, { platform: { host } }: TestDevice, is
 }
 
 /** Faults that last until they are turned off. */
-const LASTING_FAULTS = {
+const PERSISTENT_FAULTS = {
   babyWifiOff: ({ babyDevice }, isOn) => babyDevice.platform.host.setWifiEnabled(!isOn),
   parentWifiOff: ({ parentDevice }, isOn) => parentDevice.platform.host.setWifiEnabled(!isOn),
   babyOnOtherNetwork: (pairing, isOn) => moveDevice(pairing, pairing.babyDevice, isOn),
@@ -33,7 +33,7 @@ const LASTING_FAULTS = {
     isOn ? platform.audioSession.beginInterruption() : platform.audioSession.endInterruption(),
 } satisfies Record<string, Action>;
 
-const MOMENTARY_FAULTS = {
+const TRANSIENT_FAULTS = {
   resetConnections: ({ babyDevice }) => babyDevice.platform.transport.resetConnections(),
   failListeners: ({ babyDevice }) => babyDevice.platform.transport.failListeners(),
   stopCamera: ({ babyDevice }) => babyDevice.platform.capture.stopCamera(),
@@ -72,12 +72,12 @@ const USER_ACTIONS = {
 } satisfies Record<string, Action>;
 
 export function endFaults(pairing: Pairing) {
-  for (const setFault of Object.values(LASTING_FAULTS)) setFault(pairing, false);
+  for (const setFault of Object.values(PERSISTENT_FAULTS)) setFault(pairing, false);
 }
 
 export const ACTIONS: Record<string, Action> = {
-  ...LASTING_FAULTS,
-  ...MOMENTARY_FAULTS,
+  ...PERSISTENT_FAULTS,
+  ...TRANSIENT_FAULTS,
   ...USER_ACTIONS,
   endFaults,
 };

@@ -172,7 +172,7 @@ describe('a second parent on the free plan', () => {
     return { firstParent, secondParent, monitor: getMonitor(secondParent, cameraId) };
   }
 
-  test('is refused, and told that Premium is required', async () => {
+  test('is refused with premiumRequired', async () => {
     const { secondParent, monitor } = await createRefusedParent();
 
     expect(monitor.state.link.status).toBe('premiumRequired');

@@ -83,7 +83,7 @@ test.each(['android', 'ios'] as const)(
   },
 );
 
-test('deleting a camera deletes its secret and releases everything, with no alarm', async () => {
+test('deleting a monitored camera releases everything, its secret included', async () => {
   const { parentDevice, cameraId, monitor } = await createLiveDevices(testbed);
   await closeLiveViews(parentDevice);
 
@@ -92,6 +92,15 @@ test('deleting a camera deletes its secret and releases everything, with no alar
 
   expect(getHeldResources(parentDevice)).toMatchObject(IDLE_PARENT);
   expect(parentDevice.platform.secretStore.entries.has(monitor.camera.sharedSecretRef)).toBe(false);
+});
+
+test('deleting a monitored camera raises no alarm', async () => {
+  const { parentDevice, cameraId } = await createLiveDevices(testbed);
+  await closeLiveViews(parentDevice);
+
+  await parentDevice.parent.monitoring.deleteCamera(cameraId);
+  await advanceTime(11_000);
+
   expect(parentDevice.platform.haptics.vibrationCount).toBe(0);
 });
 
@@ -104,7 +113,7 @@ test('a Baby Device that changes role releases everything', async () => {
   expect(getHeldResources(babyDevice)).toMatchObject(IDLE_PARENT);
 });
 
-test('a parent that changes role holds what a new Baby Device holds, and ends its alarm', async () => {
+test('a parent that changes role holds what a new Baby Device holds', async () => {
   const { babyDevice, parentDevice } = await createLiveDevices(testbed);
   babyDevice.kill();
   await advanceTime(10_000);
@@ -113,6 +122,16 @@ test('a parent that changes role holds what a new Baby Device holds, and ends it
   const newBabyDevice = await testbed.startBaby();
 
   expect(getHeldResources(parentDevice)).toEqual(getHeldResources(newBabyDevice));
+});
+
+test('a parent that changes role ends its alarm', async () => {
+  const { babyDevice, parentDevice } = await createLiveDevices(testbed);
+  babyDevice.kill();
+  await advanceTime(10_000);
+
+  parentDevice.app.profile.setRole('baby', 'Spare phone');
+  await advanceTime(0);
+
   expect(parentDevice.platform.audioSession.isAlarmPlaying).toBe(false);
 });
 
@@ -127,10 +146,15 @@ describe('a parent that changes role and returns', () => {
     return devices;
   }
 
-  test('is unlocked and monitors nothing', async () => {
+  test('is unlocked', async () => {
     const { parentDevice } = await createReturnedParent();
 
     expect(parentDevice.parent.liveView.state.isLocked).toBe(false);
+  });
+
+  test('monitors nothing', async () => {
+    const { parentDevice } = await createReturnedParent();
+
     expect(getHeldResources(parentDevice)).toMatchObject(IDLE_PARENT);
   });
 

@@ -1,9 +1,9 @@
 import { MAX_BAR_COUNT } from '../../../src/core/parent/sound/ActivityChart';
 import { ActivityLog, MAX_ENTRY_COUNT } from '../../../src/core/parent/sound/ActivityLog';
+import { playCry } from '../../support/playCry';
 import { advanceTime, createLiveDevices } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
 import type { TestDevice } from '../../support/TestDevice';
-import { playCry } from './playCry';
 
 const testbed = setUpTestbed();
 

@@ -1,8 +1,8 @@
 import { subscribe } from 'valtio/vanilla';
 import type { AlertPreferences } from '../../../src/core/models/alertPreferences';
+import { playCry } from '../../support/playCry';
 import { advanceTime, createLiveDevices, setForeground } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
-import { playCry } from './playCry';
 
 const testbed = setUpTestbed();
 
@@ -106,9 +106,7 @@ describe('sound alerts', () => {
   test('chime for a muted camera that sends audio and no levels', async () => {
     const { babyDevice, monitor, platform } = await createDevices({ muted: true });
 
-    for (const { sender } of babyDevice.platform.webRtc.openConnections.flatMap((peer) =>
-      peer.getTransceivers(),
-    )) {
+    for (const { sender } of babyDevice.platform.webRtc.listOpenTransceivers()) {
       jest.spyOn(sender, 'getStats').mockReturnValue(new Promise(() => undefined));
     }
     await advanceTime(12_000);

@@ -1,3 +1,4 @@
+import { playCry } from '../../support/playCry';
 import {
   advanceTime,
   createLiveDevices,
@@ -6,7 +7,6 @@ import {
   type PairOptions,
 } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
-import { playCry } from './playCry';
 
 const testbed = setUpTestbed();
 const TALKING = { isVoiceSent: true, isVoiceAudible: true, isCameraAudible: false };
@@ -31,7 +31,7 @@ test('negotiates receive-only audio, and opens no microphone, before the first T
   const { parentDevice } = await createDevices();
   const { webRtc, capture } = parentDevice.platform;
 
-  const transceivers = webRtc.openConnections.flatMap((connection) => connection.getTransceivers());
+  const transceivers = webRtc.listOpenTransceivers();
 
   expect(transceivers.map(({ currentDirection }) => currentDirection)).toEqual(['recvonly', 'recvonly']);
   expect(capture.openMicrophones).toEqual([]);

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { listViewerNames } from '../../support/pairingScenarios';
+import { listPairingSecretRefs, listViewerNames } from '../../support/pairingScenarios';
 import { RawPeer } from '../../support/RawPeer';
 import {
   advanceTime,
@@ -8,6 +8,7 @@ import {
   getMonitor,
   openSingleView,
   pairDevices,
+  unpairAllParents,
 } from '../../support/scenarios';
 import { setUpTestbed } from '../../support/Testbed';
 import type { TestDevice } from '../../support/TestDevice';
@@ -30,15 +31,6 @@ async function fillTable(device: TestDevice, table: 'pairedCamera' | 'pairedPare
 function submitNewPin(babyDevice: TestDevice, parentDevice: TestDevice) {
   const { pin } = babyDevice.baby.pairing.openOffer();
   return parentDevice.parent.pairing.pairWithPin(pin, babyDevice.app.profile.state.deviceId);
-}
-
-function listPairingSecretRefs(device: TestDevice) {
-  return [...device.platform.secretStore.entries.keys()].filter((key) => key.startsWith('pairing.'));
-}
-
-async function unpairAllParents({ baby }: TestDevice) {
-  for (const { id } of baby.pairedParents.state.devices) await baby.viewers.unpairParent(id);
-  await advanceTime(0);
 }
 
 describe('limits', () => {
@@ -64,7 +56,7 @@ describe('limits', () => {
     expect(parentDevice.parent.cameras.state.devices).toHaveLength(16);
   });
 
-  test('refuses a 17th parent, and tells both devices why', async () => {
+  test('refuses a 17th parent with parentLimitReached on both devices', async () => {
     const { babyDevice } = await createPairedDevices(testbed);
     await fillTable(babyDevice, 'pairedParent', 15);
     await pairDevices(babyDevice, await testbed.startParent());
@@ -172,71 +164,5 @@ describe('a lost identity key', () => {
     await openSingleView(parentDevice, cameraId);
 
     expect(getMonitor(parentDevice, cameraId).state.link.status).toBe('unpaired');
-  });
-});
-
-describe('deleting a camera', () => {
-  test('removes its record and secret', async () => {
-    const { parentDevice, cameraId } = await createPairedDevices(testbed);
-    const otherCameraId = await pairDevices(await testbed.startBaby(), parentDevice);
-
-    await parentDevice.parent.monitoring.deleteCamera(cameraId);
-    await parentDevice.restart();
-
-    expect(parentDevice.parent.cameras.state.devices).toMatchObject([{ id: otherCameraId }]);
-    expect(listPairingSecretRefs(parentDevice)).toEqual([`pairing.${otherCameraId}`]);
-  });
-
-  test('ends its live session, and the Baby Device deletes its own secret', async () => {
-    const { babyDevice, parentDevice, cameraId } = await createLiveDevices(testbed);
-
-    await parentDevice.parent.monitoring.deleteCamera(cameraId);
-    await advanceTime(0);
-
-    expect(parentDevice.platform.webRtc.openConnections).toHaveLength(0);
-    expect(listViewerNames(babyDevice)).toEqual([]);
-    expect(listPairingSecretRefs(babyDevice)).toEqual([]);
-  });
-});
-
-describe('unpairing a parent', () => {
-  test('removes its record and secret', async () => {
-    const { babyDevice } = await createPairedDevices(testbed);
-
-    await unpairAllParents(babyDevice);
-    await babyDevice.restart();
-
-    expect(babyDevice.baby.pairedParents.state.devices).toEqual([]);
-    expect(listPairingSecretRefs(babyDevice)).toEqual([]);
-  });
-
-  test('ends its live session and tells it why', async () => {
-    const { babyDevice, monitor } = await createLiveDevices(testbed);
-
-    await unpairAllParents(babyDevice);
-
-    expect(babyDevice.platform.webRtc.openConnections).toHaveLength(0);
-    expect(monitor.state.link.status).toBe('unpaired');
-  });
-
-  test('refuses its next connection', async () => {
-    const { babyDevice, parentDevice, cameraId } = await createPairedDevices(testbed);
-
-    await unpairAllParents(babyDevice);
-    await openSingleView(parentDevice, cameraId);
-
-    expect(listViewerNames(babyDevice)).toEqual([]);
-  });
-
-  test('refuses a hello whose handshake ended before', async () => {
-    const babyDevice = await testbed.startBaby();
-    const peer = new RawPeer(testbed.network, babyDevice);
-    const channel = await peer.openChannel(await peer.completePairing());
-
-    await unpairAllParents(babyDevice);
-    channel.send({ type: 'hello', deviceId: peer.identity.deviceId, name: 'Late', premium: true });
-    await advanceTime(0);
-
-    expect(listViewerNames(babyDevice)).toEqual([]);
   });
 });

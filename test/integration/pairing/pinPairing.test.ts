@@ -180,7 +180,7 @@ describe('the Parent Device', () => {
     expect(chunks).toEqual([]);
   });
 
-  test('allows 5 runs with one PIN value, however many offers it meets', async () => {
+  test('allows 5 runs with one PIN value, across any number of offers', async () => {
     const { baby, parent, pin } = await startWithOpenOffer();
     const results = [];
 
@@ -209,10 +209,10 @@ describe('the Parent Device', () => {
 
   test('pairs with the device that the user picks from several offers', async () => {
     const { parent } = await startWithOpenOffer();
-    const pickedDevice = await testbed.startBaby({ name: 'Playroom' });
-    const { pin } = pickedDevice.baby.pairing.openOffer();
+    const selectedDevice = await testbed.startBaby({ name: 'Playroom' });
+    const { pin } = selectedDevice.baby.pairing.openOffer();
 
-    await parent.pairing.pairWithPin(pin, pickedDevice.app.profile.state.deviceId);
+    await parent.pairing.pairWithPin(pin, selectedDevice.app.profile.state.deviceId);
 
     expect(parent.cameras.state.devices).toMatchObject([{ name: 'Playroom' }]);
   });

@@ -235,7 +235,7 @@ describe('malformed input', () => {
     expect(socket.isClosed).toBe(false);
   });
 
-  test('another protocol version is told so', async () => {
+  test('another protocol version is rejected with unsupportedVersion', async () => {
     const connection = await (await startPeer()).openConnection();
 
     connection.writeFrame(encodeJson({ type: 'connect', v: 2 }));

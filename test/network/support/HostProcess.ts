@@ -40,11 +40,11 @@ export class HostProcess {
 
   /** Resolves with the first truthy result of `getResult`. Rejects at a timeout, or when the process exits. */
   async waitUntil<Result>(description: string, getResult: () => Result | undefined) {
-    const deadlineMs = performance.now() + WAIT_TIMEOUT_MS;
+    const deadlineAtMs = performance.now() + WAIT_TIMEOUT_MS;
     for (;;) {
       const result = getResult();
       if (result) return result;
-      if (this.hasExited || performance.now() > deadlineMs) throw this.createWaitError(description);
+      if (this.hasExited || performance.now() > deadlineAtMs) throw this.createWaitError(description);
       await sleep(POLL_INTERVAL_MS);
     }
   }

@@ -1,5 +1,5 @@
 import { act, within } from '@testing-library/react-native';
-import { playCry } from '../../integration/night/playCry';
+import { playCry } from '../playCry';
 import {
   createHousehold,
   createLiveDevices,

@@ -1,6 +1,6 @@
-import { QUIET_ROOM_LEVEL_DB } from '../../../dev/fakes/media/FakeCapture';
-import { advanceTime } from '../../support/scenarios';
-import type { TestDevice } from '../../support/TestDevice';
+import { QUIET_ROOM_LEVEL_DB } from '../../dev/fakes/media/FakeCapture';
+import { advanceTime } from './scenarios';
+import type { TestDevice } from './TestDevice';
 
 const CRY_LEVEL_DB = -25;
 const BURST_MS = 1_500;
