@@ -1,7 +1,7 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
 // react-native-web reports a constant fontScale of 1, and ignores maxFontSizeMultiplier.
-const CONSTANT_FONT_SCALE = 'fontScale:1,';
+const CONSTANT_FONT_SCALE = /fontScale: ?1,/g;
 
 interface Fiber {
   child: Fiber | null;
@@ -18,8 +18,8 @@ interface RootFiber {
 export async function installFontScale(context: BrowserContext): Promise<void> {
   await context.route('**/index-*.js', async (route) => {
     const bundle = await (await route.fetch()).text();
-    if (!bundle.includes(CONSTANT_FONT_SCALE)) throw new Error(`the bundle lacks "${CONSTANT_FONT_SCALE}"`);
     const body = bundle.replaceAll(CONSTANT_FONT_SCALE, 'fontScale:window.fontScale??1,');
+    if (body === bundle) throw new Error(`the bundle does not match ${CONSTANT_FONT_SCALE.source}`);
     await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body });
   });
 }
