@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, flexBasis: 200, maxWidth: '100%', paddingVertical: spacing.xs },
   narrow: { flexBasis: 148 },
   crowded: { flexBasis: 92, paddingLeft: spacing.xs },
-  wide: { flexBasis: 320 },
+  wide: { flexBasis: 280 },
 });

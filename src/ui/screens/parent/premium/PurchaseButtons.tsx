@@ -7,7 +7,6 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAppServices } from '../../../contexts';
-import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 
@@ -57,9 +56,13 @@ export function PurchaseButtons(): ReactElement {
           {failureMessage}
         </AppText>
       )}
-      <View style={isSingleRow ? layoutStyles.row : styles.column}>{ACTIONS.map(renderButton)}</View>
+      <View style={isSingleRow ? styles.row : styles.column}>{ACTIONS.map(renderButton)}</View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: spacing.xs }, rowButton: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  column: { gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  rowButton: { flexGrow: 1 },
+});
