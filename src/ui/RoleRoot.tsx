@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import { BabyServicesContext, ParentServicesContext, useAppServices } from './contexts';
 import { BabyRoot } from './screens/baby/BabyRoot';
+import { useEventToasts } from './screens/common/useEventToasts';
 import { ParentRoot } from './screens/parent/ParentRoot';
 import { SetupRoot } from './screens/setup/SetupRoot';
-import { useEventToasts } from './shared/useEventToasts';
 
 export function RoleRoot(): ReactElement {
   const { phase } = useSnapshot(useAppServices().roles.state);

@@ -10,7 +10,7 @@ import { ListSection } from '../../components/ListSection';
 import { Sheet } from '../../components/Sheet';
 import { useParentServices } from '../../contexts';
 import { useStackNavigation } from '../../navigation/Stack';
-import { getCameraStatusText } from './cameraStatusText';
+import { getCameraStatusText } from './getCameraStatusText';
 import { useMonitoredCameras } from './useMonitoredCameras';
 import { usePairedCamera } from './usePairedCamera';
 

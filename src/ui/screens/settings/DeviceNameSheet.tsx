@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppServices } from '../../contexts';
-import { NameSheet } from '../../shared/NameSheet';
+import { NameSheet } from '../common/NameSheet';
 
 export function DeviceNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 import { Banner } from '../../../components/Banner';
 import { useAppServices, useBabyServices } from '../../../contexts';
-import { NightCheckBanner } from '../../../shared/NightCheckBanner';
-import { NoWifiBanner } from '../../../shared/NoWifiBanner';
+import { NightCheckBanner } from '../../common/NightCheckBanner';
+import { NoWifiBanner } from '../../common/NoWifiBanner';
 
 /** The Baby Device's warnings, the most serious first. */
 export function BabyBanners(): ReactElement {

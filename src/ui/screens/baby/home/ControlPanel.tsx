@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { Card } from '../../../components/Card';
 import { useBabyServices } from '../../../contexts';
-import type { CameraControlProps } from '../../../shared/CameraControlProps';
-import { LensSelector } from '../../../shared/LensSelector';
-import { ZoomQualityControls } from '../../../shared/ZoomQualityControls';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
+import type { CameraControlProps } from '../../common/CameraControlProps';
+import { LensSelector } from '../../common/LensSelector';
+import { ZoomQualityControls } from '../../common/ZoomQualityControls';
 import { BabyActions } from './BabyActions';
 
 export function ControlPanel(): ReactElement {

@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/Stack';
-import { useMonitor } from '../live/useMonitor';
+import { useMonitor } from '../useMonitor';
 import { useMonitorState } from '../useMonitorState';
 import { ActivityChartCard } from './ActivityChartCard';
 import { ActivityEntries } from './ActivityEntries';

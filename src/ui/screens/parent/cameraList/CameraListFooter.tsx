@@ -10,7 +10,7 @@ import { useStackNavigation } from '../../../navigation/Stack';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
-import { MonitoringBar } from '../MonitoringBar';
+import { MonitoringBar } from '../monitoringBar/MonitoringBar';
 
 interface CameraListFooterProps {
   hasCameras: boolean;

@@ -12,7 +12,7 @@ import { ListSection } from '../../../components/ListSection';
 import { Sheet } from '../../../components/Sheet';
 import { useParentServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
-import { NameSheet } from '../../../shared/NameSheet';
+import { NameSheet } from '../../common/NameSheet';
 import { SwapCameraSheet } from '../SwapCameraSheet';
 import { useMonitorState } from '../useMonitorState';
 import { DeleteCameraDialog } from './DeleteCameraDialog';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../../components/Pill';
 import { spacing } from '../../../theme/metrics';
 import { BatteryPill } from '../BatteryPill';
-import { getCameraStatusText } from '../cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
 import { useMonitorState } from '../useMonitorState';
 
 interface MonitoringPillsProps {

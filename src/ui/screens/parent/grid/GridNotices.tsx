@@ -7,7 +7,7 @@ import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useAlarmStatus } from '../alarm/useAlarmStatus';
 import { LiveBanners } from '../live/LiveBanners';
-import { MonitoringBar } from '../MonitoringBar';
+import { MonitoringBar } from '../monitoringBar/MonitoringBar';
 
 /** The banners and the cameras without a tile. While an alarm rings, the tiles need their space. */
 export function GridNotices(): ReactElement | null {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import { useAppServices } from '../../../contexts';
-import { NightCheckBanner } from '../../../shared/NightCheckBanner';
-import { NoWifiBanner } from '../../../shared/NoWifiBanner';
+import { NightCheckBanner } from '../../common/NightCheckBanner';
+import { NoWifiBanner } from '../../common/NoWifiBanner';
 import { SnoozeBanner } from '../sound/SnoozeBanner';
 import { useDeviceWarnings } from './useDeviceWarnings';
 import { useHasControls } from './useHasControls';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/Pill';
 import { tones } from '../../../theme/tones';
-import { getCameraStatusText } from '../cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
 import { useMonitorState } from '../useMonitorState';
 import { usePictureState } from './usePictureState';
 

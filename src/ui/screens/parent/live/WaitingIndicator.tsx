@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Spinner } from '../../../components/Spinner';
 import { spacing } from '../../../theme/metrics';
-import { getCameraStatusText } from '../cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
 import { useMonitorState } from '../useMonitorState';
 
 interface WaitingIndicatorProps {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FREE_LIMITS } from '../../../../core/models/limits';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getCameraStatusText } from '../cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
 import { useMonitorState } from '../useMonitorState';
 import type { PictureState } from './getPictureState';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getCameraStatusText } from '../cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
 import { useMonitoredCameras } from '../useMonitoredCameras';
 
 /** Returns a message such as "Nursery: Live" for each monitored camera. */

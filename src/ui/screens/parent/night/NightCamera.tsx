@@ -9,7 +9,7 @@ import { StatusDot } from '../../../components/StatusDot';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
-import { getCameraStatusText } from '../cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
 import { SoundMeter } from '../sound/SoundMeter';
 import { useMutedLabel } from '../sound/useMutedLabel';
 import type { MonitoredCamera } from '../useMonitoredCameras';

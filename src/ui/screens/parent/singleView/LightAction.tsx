@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { NIGHT_LIGHT_LEVELS, type NightLightLevel } from '../../../../core/models/deviceStatus';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
-import { useMonitor } from '../live/useMonitor';
 import { ViewAction, type CameraActionProps } from '../live/ViewAction';
+import { useMonitor } from '../useMonitor';
 import { useMonitorState } from '../useMonitorState';
 
 export function LightAction({ cameraId, variant }: CameraActionProps): ReactElement {

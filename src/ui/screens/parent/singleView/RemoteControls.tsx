@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import type { CameraControlProps } from '../../../shared/CameraControlProps';
-import { LensSelector } from '../../../shared/LensSelector';
-import { ZoomQualityControls } from '../../../shared/ZoomQualityControls';
 import { spacing } from '../../../theme/metrics';
-import { useMonitor } from '../live/useMonitor';
+import type { CameraControlProps } from '../../common/CameraControlProps';
+import { LensSelector } from '../../common/LensSelector';
+import { ZoomQualityControls } from '../../common/ZoomQualityControls';
+import { useMonitor } from '../useMonitor';
 import { useMonitorState } from '../useMonitorState';
 import { usePairedCamera } from '../usePairedCamera';
 

@@ -5,8 +5,8 @@ import { logRejection } from '../../../../core/runtime/logRejection';
 import { showToast } from '../../../components/showToast';
 import { useAppServices } from '../../../contexts';
 import { getActivationProps } from '../live/getActivationProps';
-import { useMonitor } from '../live/useMonitor';
 import { ViewAction, type CameraActionProps } from '../live/ViewAction';
+import { useMonitor } from '../useMonitor';
 import { useMonitorState } from '../useMonitorState';
 
 /** Talks while held. With a screen reader, one double tap starts and the next one stops. */

@@ -11,7 +11,7 @@ import { layoutStyles } from '../../../theme/layoutStyles';
 import { iconSizes, spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { useHasControls } from '../live/useHasControls';
-import { useMonitor } from '../live/useMonitor';
+import { useMonitor } from '../useMonitor';
 import { SoundMeter } from './SoundMeter';
 import { useSoundText, type SoundText } from './useSoundText';
 

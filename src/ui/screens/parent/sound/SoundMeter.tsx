@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import type { SoundMonitor } from '../../../../core/parent/sound/SoundMonitor';
 import { useAppServices } from '../../../contexts';
-import { useMonitor } from '../live/useMonitor';
+import { useMonitor } from '../useMonitor';
 import { MeterBars, type MeterAppearance } from './MeterBars';
 
 /** The recent sound levels of one camera. It is the only subscriber to them, and only in the foreground. */

@@ -9,7 +9,7 @@ import { MessageState } from '../../../components/MessageState';
 import { Screen } from '../../../components/Screen';
 import { useAppServices, useBabyServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
-import { NoWifiBanner } from '../../../shared/NoWifiBanner';
+import { NoWifiBanner } from '../../common/NoWifiBanner';
 import { PageHeader } from '../PageHeader';
 import { PairedParentRow } from './PairedParentRow';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 import { ListRow } from '../../../components/ListRow';
 import { useStackNavigation } from '../../../navigation/Stack';
-import { useRoleServices } from '../../../shared/useRoleServices';
+import { useRoleServices } from '../../common/useRoleServices';
 
 export function NightCheckRow(): ReactElement {
   const { t } = useTranslation();

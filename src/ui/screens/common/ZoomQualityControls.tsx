@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_ZOOM, QUALITIES } from '../../core/models/cameraSettings';
-import { SegmentedControl } from '../components/SegmentedControl';
-import { SliderRow } from '../components/SliderRow';
-import { useFormatters } from '../hooks/useFormatters';
-import { spacing } from '../theme/metrics';
+import { MIN_ZOOM, QUALITIES } from '../../../core/models/cameraSettings';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SliderRow } from '../../components/SliderRow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme/metrics';
 import type { CameraControlProps } from './CameraControlProps';
 
 const ZOOM_STEP = 0.1;

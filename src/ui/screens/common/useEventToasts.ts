@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Alert, Notice } from '../../core/models/events';
-import { showToast } from '../components/showToast';
-import { useAppServices } from '../contexts';
+import type { Alert, Notice } from '../../../core/models/events';
+import { showToast } from '../../components/showToast';
+import { useAppServices } from '../../contexts';
 
 function showNotice(t: TFunction, notice: Notice): void {
   switch (notice.type) {

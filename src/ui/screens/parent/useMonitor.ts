@@ -1,6 +1,6 @@
-import type { CameraMonitor } from '../../../../core/parent/monitor/CameraMonitor';
-import { useParentServices } from '../../../contexts';
-import { useDerivedValue } from '../../../hooks/useDerivedValue';
+import type { CameraMonitor } from '../../../core/parent/monitor/CameraMonitor';
+import { useParentServices } from '../../contexts';
+import { useDerivedValue } from '../../hooks/useDerivedValue';
 
 /** Returns the camera's monitor, and re-renders only when monitoring starts or stops. */
 export function useMonitor(cameraId: string): CameraMonitor | undefined {

@@ -2,9 +2,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
-import { Banner } from '../components/Banner';
-import { useAppServices } from '../contexts';
-import { useStackNavigation } from '../navigation/Stack';
+import { Banner } from '../../components/Banner';
+import { useAppServices } from '../../contexts';
+import { useStackNavigation } from '../../navigation/Stack';
 
 export function NoWifiBanner(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import type { CameraStatus } from '../../../core/parent/monitor/cameraStatus';
-import type { SoundStatus } from '../../../core/parent/sound/SoundMonitor';
+import type { CameraStatus } from '../../../../core/parent/monitor/cameraStatus';
+import type { SoundStatus } from '../../../../core/parent/sound/SoundMonitor';
 import { summarizeMonitoring } from './summarizeMonitoring';
 
 function createCamera(name: string, status: CameraStatus, soundStatus: SoundStatus) {

@@ -1,4 +1,4 @@
-import type { CameraSettings, Lens, SettingsState } from '../../core/models/cameraSettings';
+import type { CameraSettings, Lens, SettingsState } from '../../../core/models/cameraSettings';
 
 export interface CameraControlProps {
   confirmed: Omit<SettingsState, 'availableLenses'> & { availableLenses: readonly Lens[] };

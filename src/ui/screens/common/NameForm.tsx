@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_NAME_LENGTH, parseName } from '../../core/models/name';
-import { Button } from '../components/Button';
-import { TextField } from '../components/TextField';
-import { useAppServices } from '../contexts';
-import { spacing } from '../theme/metrics';
+import { MAX_NAME_LENGTH, parseName } from '../../../core/models/name';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { useAppServices } from '../../contexts';
+import { spacing } from '../../theme/metrics';
 
 interface NameFormProps {
   initialName: string;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { Sheet } from '../components/Sheet';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Sheet } from '../../components/Sheet';
 import { NameForm } from './NameForm';
 
 interface NameSheetProps {

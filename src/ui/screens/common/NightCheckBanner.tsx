@@ -3,9 +3,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
-import type { PairedDevice } from '../../core/models/records';
-import { Banner } from '../components/Banner';
-import { useStackNavigation } from '../navigation/Stack';
+import type { PairedDevice } from '../../../core/models/records';
+import { Banner } from '../../components/Banner';
+import { useStackNavigation } from '../../navigation/Stack';
 import { useRoleServices } from './useRoleServices';
 
 interface NightCheckBannerProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../components/SegmentedControl';
-import { useFormatters } from '../hooks/useFormatters';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { CameraControlProps } from './CameraControlProps';
 
 /** Sits over video. Renders nothing for a camera with a single lens. */

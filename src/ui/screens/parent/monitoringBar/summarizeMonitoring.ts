@@ -1,4 +1,4 @@
-import type { MonitoredCamera } from './useMonitoredCameras';
+import type { MonitoredCamera } from '../useMonitoredCameras';
 
 /** From the most to the least urgent. */
 const CONDITIONS = ['fault', 'sound', 'connecting', 'unknown', 'quiet'] as const;

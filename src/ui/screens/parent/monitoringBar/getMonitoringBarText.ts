@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { getCameraStatusText } from './cameraStatusText';
+import { getCameraStatusText } from '../getCameraStatusText';
+import type { MonitoredCamera } from '../useMonitoredCameras';
 import type { MonitoringSummary } from './summarizeMonitoring';
-import type { MonitoredCamera } from './useMonitoredCameras';
 
 type PhraseKey = 'fault' | 'sound' | 'connecting' | 'listening' | 'monitoring' | 'muted';
 
