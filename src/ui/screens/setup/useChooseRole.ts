@@ -1,7 +1,7 @@
+import { listOptionalPermissions } from '../../../core/device/listOptionalPermissions';
 import type { Role } from '../../../core/models/role';
 import { useAppServices } from '../../contexts';
 import { useStackNavigation } from '../../navigation/Stack';
-import { listOptionalPermissions } from './listOptionalPermissions';
 import { useSaveRole } from './useSaveRole';
 
 /** The returned function starts a role, through the Permissions Gate when there is something to ask. */

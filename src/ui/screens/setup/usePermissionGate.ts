@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSnapshot } from 'valtio';
+import { listOptionalPermissions } from '../../../core/device/listOptionalPermissions';
 import { REQUIRED_PERMISSIONS } from '../../../core/device/PermissionService';
 import type { Role } from '../../../core/models/role';
 import type { PermissionName, PermissionStatus } from '../../../core/platform/Permissions';
 import { useAppServices } from '../../contexts';
-import { listOptionalPermissions } from './listOptionalPermissions';
 import { useSaveRole } from './useSaveRole';
 
 export interface GateItem {

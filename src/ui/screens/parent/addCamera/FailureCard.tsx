@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isTransientFailure } from '../../../../core/parent/pairing/isTransientFailure';
 import type { PairingFailure } from '../../../../core/parent/pairing/pairingResult';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -10,7 +11,6 @@ import { IconBadge } from '../../../components/IconBadge';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { useLayout } from '../../../theme/useLayout';
-import { isTransientFailure } from './isTransientFailure';
 
 interface FailureCardProps {
   reason: PairingFailure;

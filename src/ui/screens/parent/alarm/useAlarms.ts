@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
+import { getAlarmCause } from '../../../../core/parent/alerts/getAlarmCause';
 import { useParentServices } from '../../../contexts';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getAlarmCause } from './getAlarmCause';
 
 export interface DisplayedAlarm {
   cameraId: string;

@@ -5,9 +5,9 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
+import { listDeviceWarnings, type DeviceWarning } from '../../../../core/parent/alerts/listDeviceWarnings';
 import { useAppServices, useParentServices } from '../../../contexts';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { listDeviceWarnings, type DeviceWarning } from './listDeviceWarnings';
 
 interface WarningText {
   icon: LucideIcon;

@@ -1,4 +1,4 @@
-import type { PairingFailure } from '../../../../core/parent/pairing/pairingResult';
+import type { PairingFailure } from './pairingResult';
 
 /** Returns whether the same PIN or QR code can still succeed after `reason`. */
 export function isTransientFailure(reason: PairingFailure): boolean {

@@ -1,6 +1,6 @@
-import type { DeviceStatus } from '../../../../core/models/deviceStatus';
-import type { CameraStatus } from '../../../../core/parent/monitor/cameraStatus';
-import type { AudioOutput } from '../../../../core/platform/AudioSession';
+import type { DeviceStatus } from '../../models/deviceStatus';
+import type { AudioOutput } from '../../platform/AudioSession';
+import type { CameraStatus } from '../monitor/cameraStatus';
 import { listDeviceWarnings } from './listDeviceWarnings';
 
 const HEALTHY_STATUS: DeviceStatus = {

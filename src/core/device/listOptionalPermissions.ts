@@ -1,6 +1,6 @@
-import type { Role } from '../../../core/models/role';
-import type { PermissionName } from '../../../core/platform/Permissions';
-import type { SystemSettings } from '../../../core/platform/SystemSettings';
+import type { Role } from '../models/role';
+import type { PermissionName } from '../platform/Permissions';
+import type { SystemSettings } from '../platform/SystemSettings';
 
 /** Lists the permissions that setup asks for with a reason, and that never block `role`. */
 export function listOptionalPermissions(

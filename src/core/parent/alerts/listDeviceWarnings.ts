@@ -1,7 +1,7 @@
-import { getOutputWarning, type OutputWarning } from '../../../../core/models/audioOutput';
-import { getBatteryWarning, isOverheating, type BatteryStatus } from '../../../../core/models/deviceStatus';
-import type { LinkState } from '../../../../core/parent/monitor/LinkMonitor';
-import type { AudioOutput } from '../../../../core/platform/AudioSession';
+import { getOutputWarning, type OutputWarning } from '../../models/audioOutput';
+import { getBatteryWarning, isOverheating, type BatteryStatus } from '../../models/deviceStatus';
+import type { AudioOutput } from '../../platform/AudioSession';
+import type { LinkState } from '../monitor/LinkMonitor';
 
 /** `cameraId` is null for this device. */
 export type DeviceWarning = { cameraId: string | null; isUrgent: boolean } & (

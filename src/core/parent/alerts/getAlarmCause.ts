@@ -1,5 +1,5 @@
-import type { ConnectionHint } from '../../../../core/parent/monitor/cameraStatus';
-import type { LinkState } from '../../../../core/parent/monitor/LinkMonitor';
+import type { ConnectionHint } from '../monitor/cameraStatus';
+import type { LinkState } from '../monitor/LinkMonitor';
 
 type AlarmCause =
   | ConnectionHint
