@@ -33,7 +33,7 @@ export function describeAlert(alert: Alert, { t }: I18n, { formatPercent }: Form
       return { title: t('notifications.externalOutput.title'), body };
     }
     case 'premiumEnded': {
-      const names = alert.stoppedCameraNames.join(t('notifications.nameSeparator'));
+      const names = alert.stoppedCameraNames.join(t('common.format.listSeparator'));
       return {
         title: t('notifications.premiumEnded.title'),
         body: t('notifications.premiumEnded.body', { names }),

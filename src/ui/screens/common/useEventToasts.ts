@@ -18,7 +18,7 @@ function showNotice(t: TFunction, notice: Notice): void {
       showToast('error', t('notices.talkbackFailed.title'), t(`notices.talkbackFailed.${notice.reason}`));
       break;
     case 'stoppedBeforeLive': {
-      const names = notice.cameraNames.join(t('notifications.nameSeparator'));
+      const names = notice.cameraNames.join(t('common.format.listSeparator'));
       showToast(
         'info',
         t('notices.stoppedBeforeLive.title', { names }),
@@ -32,7 +32,7 @@ function showNotice(t: TFunction, notice: Notice): void {
 /** Every other alert reports a lasting state, which the screens show themselves. */
 function showAlert(t: TFunction, alert: Alert): void {
   if (alert.type !== 'premiumEnded') return;
-  const names = alert.stoppedCameraNames.join(t('notifications.nameSeparator'));
+  const names = alert.stoppedCameraNames.join(t('common.format.listSeparator'));
   showToast('error', t('notifications.premiumEnded.title'), t('notifications.premiumEnded.body', { names }));
 }
 

@@ -19,9 +19,9 @@ export function SameWifiHint(): ReactElement {
     <Card style={layoutStyles.row} onPress={() => navigation.navigate('ConnectionHelp')}>
       {!isLargeText && <Icon icon={Wifi} color="textSecondary" />}
       <View style={layoutStyles.fill}>
-        <AppText variant="detail">{t('cameras.sameWifi.hint')}</AppText>
+        <AppText variant="detail">{t('cameras.sameWifiHint')}</AppText>
         <AppText variant="control" color="accent">
-          {t('cameras.sameWifi.help')}
+          {t('settings.connectionHelp.title')}
         </AppText>
       </View>
       <Icon icon={ChevronRight} color="textSecondary" size={iconSizes.sm} />

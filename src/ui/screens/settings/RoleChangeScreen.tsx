@@ -7,9 +7,10 @@ import type { Role } from '../../../core/models/role';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { MessageState } from '../../components/MessageState';
 import { Screen } from '../../components/Screen';
-import { useBabyServices, useParentServices } from '../../contexts';
+import { useBabyServices } from '../../contexts';
 import { useStackNavigation } from '../../navigation/Stack';
 import { useLayout } from '../../theme/useLayout';
+import { useMonitoredCameras } from '../parent/useMonitoredCameras';
 import { RoleCard } from '../setup/RoleCard';
 import { SetupIllustration } from '../setup/SetupIllustration';
 import { useChooseRole } from '../setup/useChooseRole';
@@ -21,10 +22,7 @@ export function BabyRoleChangeScreen(): ReactElement {
 }
 
 export function ParentRoleChangeScreen(): ReactElement {
-  const { cameras, monitoring } = useParentServices();
-  const { devices } = useSnapshot(cameras.state);
-  const { monitors } = useSnapshot(monitoring.state);
-  const monitoredCameras = devices.filter(({ id }) => monitors.some(({ cameraId }) => cameraId === id));
+  const monitoredCameras = useMonitoredCameras();
   return <RoleChangeScreen currentRole="parent" connectedNames={monitoredCameras.map(({ name }) => name)} />;
 }
 

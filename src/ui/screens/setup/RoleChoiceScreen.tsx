@@ -14,9 +14,8 @@ import { useChooseRole } from './useChooseRole';
 
 export function RoleChoiceScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape, isTablet } = useLayout();
+  const { isPhoneLandscape: hasTwoColumns, isTablet } = useLayout();
   const chooseRole = useChooseRole();
-  const hasTwoColumns = isLandscape && !isTablet;
   return (
     <Screen contentStyle={[styles.content, hasTwoColumns && styles.twoColumns]}>
       <View style={[styles.welcome, !isTablet && styles.growing, hasTwoColumns && styles.column]}>

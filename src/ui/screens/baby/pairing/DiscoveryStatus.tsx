@@ -1,14 +1,13 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { StatusDot } from '../../../components/StatusDot';
 import { useAppServices, useBabyServices } from '../../../contexts';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
+import { NoWifiBanner } from '../../common/NoWifiBanner';
 
 export function DiscoveryStatus(): ReactElement {
   const { t } = useTranslation();
@@ -16,16 +15,7 @@ export function DiscoveryStatus(): ReactElement {
   const { isOnWifi } = useSnapshot(network.state);
   const { name } = useSnapshot(profile.state);
   const { isPublished } = useSnapshot(useBabyServices().advertiser.state);
-  if (!isOnWifi) {
-    return (
-      <Banner
-        icon={WifiOff}
-        tone="danger"
-        title={t('common.noWifi.title')}
-        message={t('common.noWifi.message')}
-      />
-    );
-  }
+  if (!isOnWifi) return <NoWifiBanner hasAction={false} />;
   return (
     <View style={styles.row}>
       <StatusDot color={isPublished ? 'success' : 'textSecondary'} isHollow={!isPublished} />

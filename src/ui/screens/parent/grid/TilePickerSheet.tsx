@@ -67,7 +67,7 @@ export function TilePickerSheet({
             onPress={() => assignCamera(null)}
           />
         ) : (
-          <ListRow icon={Plus} label={t('monitor.grid.addCamera')} onPress={openAddCamera} />
+          <ListRow icon={Plus} label={t('cameras.add')} onPress={openAddCamera} />
         )}
       </ListSection>
     </Sheet>

@@ -43,12 +43,12 @@ export function CoverActions({ cameraId, isCompact = false }: CoverActionsProps)
   if (link.status === 'premiumRequired') return <PremiumButton />;
   if (link.status === 'unpaired' || link.hint === 'unknownKey') {
     const openPairing = (): void => navigation.navigate('AddCamera', { repairCameraId: cameraId });
-    return <Button isCompact label={t('monitor.picture.pairAgain')} onPress={openPairing} />;
+    return <Button isCompact label={t('cameras.pairAgain')} onPress={openPairing} />;
   }
   if (link.status !== 'offline') return null;
   const openHelp = (): void => navigation.navigate('ConnectionHelp');
   return (
-    <Button isCompact variant="secondary" label={t('monitor.picture.connectionHelp')} onPress={openHelp} />
+    <Button isCompact variant="secondary" label={t('settings.connectionHelp.title')} onPress={openHelp} />
   );
 }
 

@@ -12,7 +12,7 @@ export function SnoozeBanner(): ReactElement | null {
     <Banner
       icon={AudioLines}
       title={t('monitor.sound.mutedAlert', {
-        names: offer.cameraNames.join(t('notifications.nameSeparator')),
+        names: offer.cameraNames.join(t('common.format.listSeparator')),
       })}
       action={{ label: t('monitor.sound.snooze'), onPress: offer.snoozeCameras }}
     />
