@@ -5,7 +5,7 @@ import type { DeviceOptions } from './deviceOptions';
 /** Creates a host whose packets reach the other frames and tabs of this origin. */
 export function createBroadcastHost({ deviceNumber, networkName }: DeviceOptions): NetworkHost {
   const channelName = `${networkName}/packets`;
-  // A channel does not hear itself, and a host must receive its own mDNS announcements.
+  // A BroadcastChannel does not receive its own messages, and a host must receive its own mDNS announcements.
   const outgoingChannel = new BroadcastChannel(channelName);
   const host = new NetworkHost(`192.168.1.${10 + deviceNumber}`, (packet) =>
     outgoingChannel.postMessage(packet),

@@ -23,7 +23,7 @@ interface BannerProps {
 export function Banner({ icon, title, message, tone = 'accent', action }: BannerProps): ReactElement {
   const { isCompactWidth, isLargeText } = useLayout();
   const isTitleOnly = message === undefined;
-  const isCrowded = isCompactWidth && isTitleOnly && action !== undefined;
+  const isIconHidden = isCompactWidth && isTitleOnly && action !== undefined;
   useAnnouncement(title);
   return (
     <View style={styles.banner}>
@@ -34,11 +34,11 @@ export function Banner({ icon, title, message, tone = 'accent', action }: Banner
           layoutStyles.row,
           styles.content,
           isTitleOnly && styles.narrow,
-          isCrowded && styles.crowded,
+          isIconHidden && styles.withoutIcon,
           isLargeText && styles.wide,
         ]}
       >
-        {!isCrowded && <IconBadge icon={icon} tone={tone} size="sm" />}
+        {!isIconHidden && <IconBadge icon={icon} tone={tone} size="sm" />}
         <View style={layoutStyles.fill}>
           <AppText variant="control">{title}</AppText>
           {message !== undefined && (
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   // Yoga ignores the basis of a row's only child that both grows and shrinks, so the row would never wrap.
   content: { flexGrow: 1, flexBasis: 200, maxWidth: '100%', paddingVertical: spacing.xs },
   narrow: { flexBasis: 148 },
-  crowded: { flexBasis: 92, paddingLeft: spacing.xs },
+  withoutIcon: { flexBasis: 92, paddingLeft: spacing.xs },
   wide: { flexBasis: 280 },
 });

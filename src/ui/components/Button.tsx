@@ -40,9 +40,9 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  // A dimmed accent fill would look brown, and still draw the eye.
-  const isDemoted = variant === 'primary' && disabled && !isBusy;
-  const { fill, content } = VARIANT_COLORS[isDemoted ? 'secondary' : variant];
+  // At the disabled opacity, the accent fill turns brown and stays prominent.
+  const isDisabledPrimary = variant === 'primary' && disabled && !isBusy;
+  const { fill, content } = VARIANT_COLORS[isDisabledPrimary ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={label}

@@ -14,8 +14,8 @@ export type Routes = {
   BabyHome: undefined;
 
   CameraList: undefined;
-  /** `repairCameraId` is set for "Pair again", which also works at the camera limit. */
-  AddCamera: { repairCameraId: string } | undefined;
+  /** "Pair again" also works at the camera limit. */
+  AddCamera: { isPairingAgain: boolean } | undefined;
   Grid: undefined;
   SingleView: { cameraId: string };
   Activity: { cameraId: string };

@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getChangedShare, getGreenShare, readFrame, readScreenPixels } from './pixels';
+import { getChangedPixelRatio, getGreenPixelRatio, readFrame, readScreenPixels } from './pixels';
 
-/** The share of the picture that the green sleeping bag covers at 1× without zoom. */
-const GREEN_SHARE_AT_1X = 0.053;
-const MIN_MOTION_SHARE = 0.001;
+/** The fraction of the picture that the green sleeping bag covers at 1× without zoom. */
+const GREEN_PIXEL_RATIO_AT_1X = 0.053;
+const MIN_CHANGED_PIXEL_RATIO = 0.001;
 
 /** Sums the counters of everything that `device` receives on its open peer connections. */
 export function getReceptionStats(device: Page) {
@@ -36,7 +36,7 @@ export function getReceptionStats(device: Page) {
  */
 export async function readPicture(video: Locator) {
   const { pixels, ...size } = await readFrame(video);
-  return { ...size, magnification: Math.sqrt(getGreenShare(pixels) / GREEN_SHARE_AT_1X) };
+  return { ...size, magnification: Math.sqrt(getGreenPixelRatio(pixels) / GREEN_PIXEL_RATIO_AT_1X) };
 }
 
 /** Resolves when `video` presents its next frame. */
@@ -65,11 +65,11 @@ export async function expectMagnification(video: Locator, expected: number) {
 export async function expectMotion(video: Locator) {
   const firstFrame = await readFrame(video);
   await expect
-    .poll(async () => getChangedShare(firstFrame.pixels, (await readFrame(video)).pixels))
-    .toBeGreaterThan(MIN_MOTION_SHARE);
+    .poll(async () => getChangedPixelRatio(firstFrame.pixels, (await readFrame(video)).pixels))
+    .toBeGreaterThan(MIN_CHANGED_PIXEL_RATIO);
 }
 
 /** Looks for the scene in a screenshot of `element`, which includes whatever covers the video. */
 export async function isSceneOnScreen(element: Locator) {
-  return getGreenShare(await readScreenPixels(element)) > GREEN_SHARE_AT_1X / 10;
+  return getGreenPixelRatio(await readScreenPixels(element)) > GREEN_PIXEL_RATIO_AT_1X / 10;
 }

@@ -5,7 +5,7 @@ import { PNG } from 'pngjs';
 const BYTES_PER_PIXEL = 4;
 const MIN_GREEN_MARGIN = 12;
 /** Exceeds what compression does to a still picture. */
-const MIN_CHANGE = 48;
+const MIN_CHANNEL_DIFFERENCE = 48;
 
 /** Returns the size of the frame that `video` shows, and its pixels scaled to 160 × 90. */
 export async function readFrame(video: Locator) {
@@ -24,21 +24,21 @@ export async function readScreenPixels(element: Locator) {
   return PNG.sync.read(await element.screenshot()).data;
 }
 
-export function getGreenShare(pixels: Buffer) {
-  return getPixelShare(
+export function getGreenPixelRatio(pixels: Buffer) {
+  return getPixelRatio(
     pixels,
     (offset) => pixels.readUInt8(offset + 1) > pixels.readUInt8(offset) + MIN_GREEN_MARGIN,
   );
 }
 
-export function getChangedShare(first: Buffer, second: Buffer) {
-  return getPixelShare(
+export function getChangedPixelRatio(first: Buffer, second: Buffer) {
+  return getPixelRatio(
     first,
-    (offset) => Math.abs(first.readUInt8(offset) - second.readUInt8(offset)) > MIN_CHANGE,
+    (offset) => Math.abs(first.readUInt8(offset) - second.readUInt8(offset)) > MIN_CHANNEL_DIFFERENCE,
   );
 }
 
-function getPixelShare(pixels: Buffer, isMatch: (byteOffset: number) => boolean) {
+function getPixelRatio(pixels: Buffer, isMatch: (byteOffset: number) => boolean) {
   let matchCount = 0;
   for (let offset = 0; offset < pixels.length; offset += BYTES_PER_PIXEL)
     if (isMatch(offset)) matchCount += 1;

@@ -7,7 +7,7 @@ import { MessageState } from '../../components/MessageState';
 import { Screen } from '../../components/Screen';
 import { useAppServices } from '../../contexts';
 
-/** The screen must return with nobody at the device. */
+/** Rendering is retried automatically, because the device may be unattended. */
 const RETRY_INTERVAL_MS = 5_000;
 
 export function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -5,16 +5,16 @@ import { AppText } from '../../../components/AppText';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-const UPDATE_INTERVAL_MS = 1_000;
+const REFRESH_INTERVAL_MS = 1_000;
 
 export function OfferCountdown({ expiresAt }: { expiresAt: number }): ReactElement {
   const { formatCountdown } = useFormatters();
-  const currentTime = useCurrentTime(UPDATE_INTERVAL_MS);
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   return (
     <AppText role="timer" variant="detail" color="textSecondary" align="center">
       <Trans
         i18nKey="baby.pairing.expiresIn"
-        values={{ time: formatCountdown(expiresAt - currentTime) }}
+        values={{ time: formatCountdown(expiresAt - nowMs) }}
         components={{ countdown: <AppText variant="label" color="accent" style={styles.digits} /> }}
       />
     </AppText>

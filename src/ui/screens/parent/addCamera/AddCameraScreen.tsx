@@ -14,7 +14,7 @@ type Step = { name: 'limitReached' } | { name: 'pairing' } | { name: 'naming'; c
 export function AddCameraScreen({ navigation, route }: ScreenProps<'AddCamera'>): ReactElement {
   const { t } = useTranslation();
   const { cameras } = useParentServices();
-  const isPairingAgain = route.params !== undefined;
+  const isPairingAgain = route.params?.isPairingAgain ?? false;
   const [step, setStep] = useState<Step>(() => {
     const isAtLimit = cameras.state.devices.length >= MAX_PAIRED_CAMERAS;
     return { name: isAtLimit && !isPairingAgain ? 'limitReached' : 'pairing' };

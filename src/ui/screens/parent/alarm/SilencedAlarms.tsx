@@ -18,7 +18,7 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
   const { height, isLargeText } = useLayout();
-  const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
+  const nowMs = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const { alarms } = useAlarms();
   return (
     <ScrollView
@@ -32,7 +32,7 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
           <View accessible style={!isLargeText && layoutStyles.fill}>
             <AppText variant="control">{t('alarm.title', { name: alarm.cameraName })}</AppText>
             <AppText variant="detail" color="textSecondary">
-              {t('alarm.silenced', { countdown: formatCountdown(alarm.silencedUntil - currentTime) })}
+              {t('alarm.silenced', { countdown: formatCountdown(alarm.silencedUntil - nowMs) })}
             </AppText>
           </View>
           {hasButtons && (

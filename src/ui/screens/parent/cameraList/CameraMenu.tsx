@@ -43,7 +43,7 @@ export function CameraMenu({ camera, onClose }: CameraMenuProps): ReactElement {
 
   function openPairing(): void {
     onClose();
-    navigation.navigate('AddCamera', { repairCameraId: camera.id });
+    navigation.navigate('AddCamera', { isPairingAgain: true });
   }
 
   switch (step) {

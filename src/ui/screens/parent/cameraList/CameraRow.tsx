@@ -54,7 +54,7 @@ export function CameraRow({ camera, onOpenMenu }: CameraRowProps): ReactElement 
   }
 
   function openPairing(): void {
-    navigation.navigate('AddCamera', { repairCameraId: camera.id });
+    navigation.navigate('AddCamera', { isPairingAgain: true });
   }
 
   return (

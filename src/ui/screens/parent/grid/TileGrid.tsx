@@ -10,7 +10,7 @@ import { EmptyTile } from './EmptyTile';
 import { TilePickerSheet } from './TilePickerSheet';
 import { getTileSize } from './TileSize';
 
-/** Denser video costs bandwidth and battery, and looks no sharper in a tile. */
+/** A higher pixel ratio costs bandwidth and battery, and looks no sharper in a tile. */
 const MAX_PIXEL_RATIO = 2;
 
 export function TileGrid(): ReactElement {

@@ -42,7 +42,7 @@ export function CoverActions({ cameraId, isCompact = false }: CoverActionsProps)
   }
   if (link.status === 'premiumRequired') return <PremiumButton />;
   if (link.status === 'unpaired' || link.hint === 'unknownKey') {
-    const openPairing = (): void => navigation.navigate('AddCamera', { repairCameraId: cameraId });
+    const openPairing = (): void => navigation.navigate('AddCamera', { isPairingAgain: true });
     return <Button isCompact label={t('cameras.pairAgain')} onPress={openPairing} />;
   }
   if (link.status !== 'offline') return null;
@@ -61,16 +61,16 @@ function PremiumButton(): ReactElement {
 
 function SwapButton({ cameraId }: { cameraId: string }): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Button
         isCompact
         variant="secondary"
         label={t('monitor.picture.watchInstead')}
-        onPress={() => setSheetOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <SwapCameraSheet cameraId={cameraId} onClose={() => setSheetOpen(false)} />}
+      {isSheetOpen && <SwapCameraSheet cameraId={cameraId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

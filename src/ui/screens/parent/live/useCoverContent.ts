@@ -20,9 +20,7 @@ export function useCoverContent(
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const link = useMonitorState(cameraId)?.link;
-  const currentTime = useCurrentTime(
-    link?.status === 'reconnecting' ? COUNTER_INTERVAL_MS : IDLE_INTERVAL_MS,
-  );
+  const nowMs = useCurrentTime(link?.status === 'reconnecting' ? COUNTER_INTERVAL_MS : IDLE_INTERVAL_MS);
 
   if (state === 'overLimit') {
     const description = t('monitor.picture.overLimit', { count: FREE_LIMITS.maxLiveCameras });
@@ -39,6 +37,6 @@ export function useCoverContent(
   }
   const content = getCameraStatusText(t, link);
   if (link.status !== 'reconnecting' || link.hint) return content;
-  const duration = formatDuration(currentTime - link.lostAt);
+  const duration = formatDuration(nowMs - link.lostAt);
   return { ...content, description: t('monitor.picture.notHeardFor', { duration }) };
 }

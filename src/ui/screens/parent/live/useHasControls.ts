@@ -2,7 +2,7 @@ import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
 import { useAlarmStatus } from '../alarm/useAlarmStatus';
 
-/** A live view gives the space of its controls to the lock and to a ringing alarm. */
+/** Returns false while the lock panel or a ringing alarm replaces the controls of a live view. */
 export function useHasControls(): boolean {
   const { isLocked } = useSnapshot(useParentServices().liveView.state);
   const alarmStatus = useAlarmStatus();

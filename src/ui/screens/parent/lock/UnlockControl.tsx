@@ -23,7 +23,7 @@ export function UnlockControl({ isCompact, isDim = false }: UnlockControlProps):
   const { t } = useTranslation();
   const { haptics } = useAppServices().platform;
   const { liveView } = useParentServices();
-  const [isHolding, setHolding] = useState(false);
+  const [isHolding, setIsHolding] = useState(false);
   const progress = useHoldProgress(isHolding, unlockView);
 
   function unlockView(): void {
@@ -33,7 +33,7 @@ export function UnlockControl({ isCompact, isDim = false }: UnlockControlProps):
 
   function startHolding(): void {
     haptics.playFeedback('selection');
-    setHolding(true);
+    setIsHolding(true);
   }
 
   return (
@@ -42,7 +42,7 @@ export function UnlockControl({ isCompact, isDim = false }: UnlockControlProps):
         role="button"
         aria-label={t('monitor.lock.hold')}
         onPressIn={startHolding}
-        onPressOut={() => setHolding(false)}
+        onPressOut={() => setIsHolding(false)}
         style={styles.button}
         {...getActivationProps(t('monitor.lock.unlock'), unlockView)}
       >

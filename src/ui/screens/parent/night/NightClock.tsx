@@ -7,10 +7,10 @@ const REFRESH_INTERVAL_MS = 5_000;
 
 export function NightClock({ isCompact }: { isCompact: boolean }): ReactElement {
   const { formatClockDigits } = useFormatters();
-  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   return (
     <AppText variant={isCompact ? 'display' : 'clock'} color="nightAccent" align="center">
-      {formatClockDigits(currentTime)}
+      {formatClockDigits(nowMs)}
     </AppText>
   );
 }

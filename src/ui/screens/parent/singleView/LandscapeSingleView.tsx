@@ -22,7 +22,7 @@ export function LandscapeSingleView(props: SingleViewProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const hasControls = useHasControls();
-  const [isAdjusting, setAdjusting] = useState(false);
+  const [isAdjusting, setIsAdjusting] = useState(false);
   const isPlaying = usePictureState(cameraId) === 'playing';
   const isTalking = useMonitorState(cameraId)?.talkback.isTalking ?? false;
   const visibility = useControlsVisibility(!isPlaying || isTalking || isAdjusting);
@@ -40,7 +40,7 @@ export function LandscapeSingleView(props: SingleViewProps): ReactElement {
         }}
         pressableProps={{
           'aria-label': showLabel,
-          onPress: isAdjusting ? () => setAdjusting(false) : visibility.toggleControls,
+          onPress: isAdjusting ? () => setIsAdjusting(false) : visibility.toggleControls,
           ...getActivationProps(showLabel, visibility.pinControls),
         }}
         coverActions={hasControls && <CoverActions cameraId={cameraId} />}
@@ -60,7 +60,7 @@ export function LandscapeSingleView(props: SingleViewProps): ReactElement {
                 cameraId={cameraId}
                 isVisible={areControlsVisible}
                 isAdjusting={isAdjusting}
-                onAdjustingChange={setAdjusting}
+                onAdjustingChange={setIsAdjusting}
               />
             )}
           </View>

@@ -10,7 +10,7 @@ import { useMonitorState } from '../useMonitorState';
 
 export function LightAction({ cameraId, variant }: CameraActionProps): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [pendingLevel, setPendingLevel] = useState<NightLightLevel | null>(null);
   const monitor = useMonitor(cameraId);
   const link = useMonitorState(cameraId)?.link;
@@ -31,13 +31,13 @@ export function LightAction({ cameraId, variant }: CameraActionProps): ReactElem
         label={t(level > 0 ? 'monitor.light.labelOn' : 'monitor.light.label')}
         isActive={level > 0}
         disabled={!isLive}
-        onPress={() => setSheetOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet
           title={t('monitor.light.label')}
           subtitle={t('monitor.light.subtitle')}
-          onClose={() => setSheetOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         >
           <SegmentedControl
             variant="inset"

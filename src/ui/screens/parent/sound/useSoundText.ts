@@ -19,7 +19,7 @@ export interface SoundText {
 export function useSoundText(cameraId: string): SoundText {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   const monitor = useMonitorState(cameraId);
 
   function createText(kind: SoundText['kind'], detail: string | null = null): SoundText {
@@ -28,8 +28,8 @@ export function useSoundText(cameraId: string): SoundText {
   }
 
   function createTimedText(kind: 'quiet' | 'sound', startedAt: number): SoundText {
-    if (currentTime - startedAt < MINUTE_MS) return createText(kind, t(`monitor.sound.${kind}.recent`));
-    const duration = formatDuration(currentTime - startedAt);
+    if (nowMs - startedAt < MINUTE_MS) return createText(kind, t(`monitor.sound.${kind}.recent`));
+    const duration = formatDuration(nowMs - startedAt);
     const text = createText(kind, t(`monitor.sound.${kind}.detail`, { duration }));
     return { ...text, summary: t(`monitor.sound.${kind}.summary`, { duration }) };
   }

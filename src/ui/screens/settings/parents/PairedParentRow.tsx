@@ -12,12 +12,12 @@ import { useBabyServices } from '../../../contexts';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-const UPDATE_INTERVAL_MS = 60_000;
+const REFRESH_INTERVAL_MS = 60_000;
 
 export function PairedParentRow({ parent }: { parent: PairedParent }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
-  const currentTime = useCurrentTime(UPDATE_INTERVAL_MS);
+  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
   const { pairedParents, viewers } = useBabyServices();
   const isConnected = useSnapshot(viewers.state).viewers.some(({ parentId }) => parentId === parent.id);
   const needsPairing = useSnapshot(pairedParents.state).idsWithoutSecret.includes(parent.id);
@@ -27,7 +27,7 @@ export function PairedParentRow({ parent }: { parent: PairedParent }): ReactElem
   function getStatusText(): string {
     if (isConnected) return t('settings.pairedParents.connected');
     if (needsPairing) return t('settings.pairedParents.needsPairing');
-    return t('settings.pairedParents.pairedAt', { time: formatRelativeTime(parent.createdAt, currentTime) });
+    return t('settings.pairedParents.pairedAt', { time: formatRelativeTime(parent.createdAt, nowMs) });
   }
 
   function unpairParent(): void {
