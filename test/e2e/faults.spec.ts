@@ -6,7 +6,7 @@ import { isSceneOnScreen } from './support/media';
 import { createLiveDevices } from './support/scenarios';
 import { getVisibleText } from './support/uiActions';
 
-test('a cut link covers the picture and rings the alarm', async ({ addDevice }) => {
+test('a lost Wi-Fi link covers the picture and rings the alarm', async ({ addDevice }) => {
   const { baby, parent } = await createLiveDevices(addDevice);
   const picture = parent.getByTestId('camera-picture');
   await expect.poll(() => isSceneOnScreen(picture)).toBe(true);

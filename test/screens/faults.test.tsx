@@ -1,6 +1,7 @@
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
 import { advanceScreens } from '../support/screens/advanceScreens';
 import {
+  ALARM_DELAY_MS,
   CONNECTION_MS,
   getTile,
   openCameraList,
@@ -10,7 +11,6 @@ import {
 import { setUpScreenTestbed } from '../support/screens/ScreenTestbed';
 import type { TestDevice } from '../support/TestDevice';
 
-const ALARM_DELAY_MS = 10_500;
 const ALARM_RECOVERY_MS = 7_000;
 
 interface Fault {

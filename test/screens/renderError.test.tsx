@@ -1,8 +1,6 @@
 import { advanceScreens } from '../support/screens/advanceScreens';
-import { openLiveView } from '../support/screens/screenScenarios';
+import { ALARM_DELAY_MS, openLiveView } from '../support/screens/screenScenarios';
 import { setUpScreenTestbed } from '../support/screens/ScreenTestbed';
-
-const ALARM_DELAY_MS = 10_500;
 
 const testbed = setUpScreenTestbed();
 

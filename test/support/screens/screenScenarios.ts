@@ -15,6 +15,10 @@ import type { ScreenTestbed } from './ScreenTestbed';
 
 /** Long enough for picture, sound and the first sound level to arrive. */
 export const CONNECTION_MS = 1_000;
+/** Long enough without audio for the alarm to ring. */
+export const ALARM_DELAY_MS = 10_500;
+/** Holds markup, i18next syntax, a replacement pattern and an SQL quote. */
+export const MARKUP_NAME = "<b>{{name}}$t(common.back)$&'👶";
 
 export async function openBabyHome(testbed: ScreenTestbed, options?: DeviceOptions) {
   return testbed.relaunchApp(await testbed.headless.startBaby(options));
