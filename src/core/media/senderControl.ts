@@ -13,6 +13,8 @@ export async function setSenderEncoding(sender: RtpSender, changes: RtpEncoding)
   if (hasEncoding(sender, changes)) return;
   const parameters = sender.getParameters();
   for (const encoding of parameters.encodings) Object.assign(encoding, changes);
+  // By default libwebrtc shrinks the picture when a tile becomes Single View, and restores it only slowly.
+  if (sender.track?.kind === 'video') parameters.degradationPreference = 'maintain-resolution';
   await sender.setParameters(parameters);
   if (!hasEncoding(sender, changes)) throw new Error(`setParameters refused ${JSON.stringify(changes)}`);
 }

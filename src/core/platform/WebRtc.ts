@@ -21,6 +21,7 @@ export interface RtpEncoding {
 
 export interface RtpSendParameters {
   encodings: RtpEncoding[];
+  degradationPreference?: string | null;
 }
 
 export interface RtpSender {
