@@ -35,7 +35,7 @@ export class BrowserWebRtc {
 
   createConnection(configuration: RTCConfiguration): RTCPeerConnection {
     const connection = new GatedPeerConnection(configuration, this.gateWorker, () => this.handleClose());
-    connection.addEventListener('signalingstatechange', () => this.reportLink());
+    connection.addEventListener('signalingstatechange', () => this.reportLink([connection]));
     connection.addEventListener('track', ({ track }) => {
       if (track.kind === 'audio') this.speaker.addTrack(track);
     });
@@ -48,8 +48,8 @@ export class BrowserWebRtc {
     return this.system.host.address !== null && !this.system.host.isBlocked('udp');
   }
 
-  private reportLink(): void {
-    for (const { localDescription } of this.openConnections) {
+  private reportLink(connections = this.openConnections): void {
+    for (const { localDescription } of connections) {
       const endpointId = getEndpointId(localDescription);
       if (endpointId) this.linkChannel.postMessage({ endpointId, isUp: this.isLinkUp } satisfies LinkReport);
     }

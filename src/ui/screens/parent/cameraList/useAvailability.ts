@@ -4,7 +4,7 @@ import { useSnapshot } from 'valtio';
 import type { PairedDevice } from '../../../../core/models/records';
 import type { Presence } from '../../../../core/parent/discovery/locateDevice';
 import { useAppServices, useParentServices } from '../../../contexts';
-import { useMonitorState } from '../useMonitorState';
+import { useDerivedValue } from '../../../hooks/useDerivedValue';
 import { getAvailability, type Availability } from './getAvailability';
 
 /** Returns undefined until the first probe after a pause in probing has ended, since earlier results are outdated. */
@@ -23,9 +23,12 @@ function useCurrentPresence(deviceId: string, isOnWifi: boolean): Presence | und
 }
 
 export function useAvailability({ id, remoteDeviceId }: PairedDevice): Availability {
-  const { idsWithoutSecret } = useSnapshot(useParentServices().cameras.state);
+  const { cameras, monitoring } = useParentServices();
+  const hasSecret = !useSnapshot(cameras.state).idsWithoutSecret.includes(id);
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
-  const status = useMonitorState(id)?.link.status;
   const presence = useCurrentPresence(remoteDeviceId, isOnWifi);
-  return getAvailability({ hasSecret: !idsWithoutSecret.includes(id), isOnWifi, status, presence });
+  return useDerivedValue(monitoring.state, () => {
+    const status = monitoring.findMonitor(id)?.link.state.status;
+    return getAvailability({ hasSecret, isOnWifi, status, presence });
+  });
 }
