@@ -1,5 +1,6 @@
 import { advanceScreens } from '../support/screens/advanceScreens';
-import { openLiveView, playSound } from '../support/screens/screenScenarios';
+import type { RenderedDevice } from '../support/screens/RenderedDevice';
+import { openLiveGrid, openLiveView, playSound } from '../support/screens/screenScenarios';
 import { setUpScreenTestbed } from '../support/screens/ScreenTestbed';
 
 const testbed = setUpScreenTestbed();
@@ -67,5 +68,37 @@ describe('night mode', () => {
 
     expect(parent.screen.getByText(/Nursery/)).toHaveTextContent('You can’t hear Nursery');
     expect(parent.screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  });
+});
+
+describe('with sound alerts off, a muted camera says so', () => {
+  async function turnOffSoundAlerts(parent: RenderedDevice) {
+    await parent.pressButtons('Back', 'Settings', 'Sound alerts');
+    await parent.pressControl('switch', 'Sound alerts');
+    await parent.pressButtons('Back', 'Back');
+  }
+
+  test.each([
+    { location: 'in its row and in the monitoring bar', buttonNames: [], labelCount: 2 },
+    { location: 'in its tile', buttonNames: ['Monitor'], labelCount: 1 },
+    { location: 'in Single View', buttonNames: ['Nursery'], labelCount: 1 },
+    { location: 'in night mode', buttonNames: ['Nursery', 'Night'], labelCount: 1 },
+  ])('$location', async ({ buttonNames, labelCount }) => {
+    const { parent } = await openLiveView(testbed);
+    await parent.pressButtons('Mute Nursery');
+
+    await turnOffSoundAlerts(parent);
+    await parent.pressButtons(...buttonNames);
+
+    expect(parent.screen.getAllByText('Muted · alerts off')).toHaveLength(labelCount);
+  });
+
+  test('by name in the monitoring bar while another camera is audible', async () => {
+    const { parent } = await openLiveGrid(testbed, 2);
+    await parent.pressButtons('Mute Room 2');
+
+    await turnOffSoundAlerts(parent);
+
+    expect(parent.screen.getByText('Muted, alerts off: Room 2')).toBeOnTheScreen();
   });
 });

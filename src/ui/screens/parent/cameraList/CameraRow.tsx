@@ -80,7 +80,7 @@ export function CameraRow({ camera, onOpenMenu }: CameraRowProps): ReactElement 
             style={styles.pairAgain}
           />
         ) : (
-          <MonitoringPills cameraId={camera.id} isMuted={camera.view.muted} />
+          <MonitoringPills cameraId={camera.id} />
         )}
       </Card>
       <IconButton

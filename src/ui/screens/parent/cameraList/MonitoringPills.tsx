@@ -8,16 +8,14 @@ import { Pill } from '../../../components/Pill';
 import { spacing } from '../../../theme/metrics';
 import { BatteryPill } from '../BatteryPill';
 import { getCameraStatusText } from '../getCameraStatusText';
+import { useMutedLabel } from '../sound/useMutedLabel';
 import { useMonitorState } from '../useMonitorState';
 
-interface MonitoringPillsProps {
-  cameraId: string;
-  isMuted: boolean;
-}
-
-export function MonitoringPills({ cameraId, isMuted }: MonitoringPillsProps): ReactElement | null {
+export function MonitoringPills({ cameraId }: { cameraId: string }): ReactElement | null {
   const { t } = useTranslation();
   const monitor = useMonitorState(cameraId);
+  const mutedLabel = useMutedLabel(cameraId);
+  const isMuted = mutedLabel !== null;
   if (!monitor && !isMuted) return null;
 
   const isLive = monitor?.link.status === 'live';
@@ -26,7 +24,7 @@ export function MonitoringPills({ cameraId, isMuted }: MonitoringPillsProps): Re
     <View style={styles.pills}>
       {fault && <Pill label={fault.title} icon={fault.icon} tone={fault.tone} variant="tint" />}
       {isLive && !isMuted && <Pill label={t('status.listening')} icon={Volume2} tone="success" />}
-      {isMuted && <Pill label={t('status.muted')} icon={VolumeX} tone={monitor ? 'accent' : 'neutral'} />}
+      {isMuted && <Pill label={mutedLabel} icon={VolumeX} tone={monitor ? 'accent' : 'neutral'} />}
       {monitor?.sound.status === 'sound' && (
         <Pill label={t('status.sound')} icon={AudioLines} tone="accent" variant="solid" />
       )}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconBadge } from '../../../components/IconBadge';
@@ -93,11 +94,15 @@ function SummaryText({ summary }: { summary: MonitoringSummary }): ReactElement 
 
 function MutedNote({ cameras }: { cameras: MonitoredCamera[] }): ReactElement | null {
   const { t } = useTranslation();
+  const { areSoundAlertsEnabled } = useSnapshot(useParentServices().alertPreferences.state);
+  const phraseKey = areSoundAlertsEnabled ? 'muted' : 'mutedWithoutAlerts';
   const mutedCameras = cameras.filter(({ isMuted }) => isMuted);
   if (mutedCameras.length === 0) return null;
   return (
     <AppText variant="caption" color="accent">
-      {mutedCameras.length === cameras.length ? t('status.muted') : describeCameras(t, 'muted', mutedCameras)}
+      {mutedCameras.length === cameras.length
+        ? t(`status.${phraseKey}`)
+        : describeCameras(t, phraseKey, mutedCameras)}
     </AppText>
   );
 }

@@ -3,7 +3,8 @@ import { getCameraStatusText } from '../getCameraStatusText';
 import type { MonitoredCamera } from '../useMonitoredCameras';
 import type { MonitoringSummary } from './summarizeMonitoring';
 
-type PhraseKey = 'fault' | 'sound' | 'connecting' | 'listening' | 'monitoring' | 'muted';
+type PhraseKey =
+  'fault' | 'sound' | 'connecting' | 'listening' | 'monitoring' | 'muted' | 'mutedWithoutAlerts';
 
 /** Names a single camera, and counts several. */
 export function describeCameras(t: TFunction, key: PhraseKey, cameras: readonly MonitoredCamera[]): string {
