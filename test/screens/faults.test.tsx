@@ -91,6 +91,22 @@ describe('the alarm panel', () => {
     expect(parent.platform.audioSession.isAlarmPlaying).toBe(true);
   });
 
+  test.each([
+    { action: 'ignores', delayMs: 0, isAudible: true },
+    { action: 'accepts', delayMs: 1_000, isAudible: false },
+  ])('$action a press of Stop $delayMs ms after Silence', async ({ delayMs, isAudible }) => {
+    const { babyDevice, parent } = await openLiveView(testbed);
+    await raiseAlarm(babyDevice);
+    await parent.pressButtons('Silence for 2 minutes');
+    await advanceScreens(delayMs);
+
+    await parent.pressButtons('Stop monitoring Nursery');
+    babyDevice.platform.host.setWifiEnabled(true);
+    await advanceScreens(ALARM_RECOVERY_MS);
+
+    expect(parent.platform.webRtc.getReception()).toMatchObject({ isAudible });
+  });
+
   test('stops only the camera that it names', async () => {
     const { parent, getCamera } = await openLiveGrid(testbed, 2);
     await raiseAlarm(getCamera(0).babyDevice);

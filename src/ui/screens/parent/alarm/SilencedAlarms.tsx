@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -13,6 +13,8 @@ import { useAlarms } from './useAlarms';
 const COUNTDOWN_INTERVAL_MS = 1_000;
 /** The screen has its controls back, so this list must leave it most of the window. */
 const MAX_HEIGHT_FRACTION = 0.25;
+/** A Stop button can appear where Silence was, and must not receive the second press of a double tap. */
+const STOP_ENABLE_DELAY_MS = 600;
 
 export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +22,13 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
   const { height, isLargeText } = useLayout();
   const nowMs = useCurrentTime(COUNTDOWN_INTERVAL_MS);
   const { alarms } = useAlarms();
+  const [isStopEnabled, setIsStopEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsStopEnabled(true), STOP_ENABLE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -37,7 +46,7 @@ export function SilencedAlarms({ hasButtons }: { hasButtons: boolean }): ReactEl
           </View>
           {hasButtons && (
             <View style={!isLargeText && styles.button}>
-              <StopCameraButton alarm={alarm} variant="scrim" hasShortLabel />
+              <StopCameraButton alarm={alarm} variant="scrim" hasShortLabel disabled={!isStopEnabled} />
             </View>
           )}
         </View>

@@ -9,12 +9,14 @@ interface StopCameraButtonProps {
   variant: 'plain' | 'scrim';
   /** Omits the camera's name, beside text that has it. */
   hasShortLabel?: boolean;
+  disabled?: boolean;
 }
 
 export function StopCameraButton({
   alarm,
   variant,
   hasShortLabel = false,
+  disabled,
 }: StopCameraButtonProps): ReactElement {
   const { t } = useTranslation();
   const { monitoring } = useParentServices();
@@ -25,6 +27,7 @@ export function StopCameraButton({
       variant={variant}
       label={hasShortLabel ? t('alarm.stopUnnamed') : fullLabel}
       aria-label={fullLabel}
+      disabled={disabled}
       onPress={() => monitoring.stopMonitoring(alarm.cameraId)}
     />
   );
