@@ -129,6 +129,16 @@ describe('the Scan QR tab', () => {
     expect(parent.platform.systemSettings.openedPages).toEqual(['app']);
   });
 
+  test('reports that the system settings did not open', async () => {
+    const parent = await openAddCamera(testbed, { permissions: { camera: 'denied' } });
+    jest.spyOn(parent.platform.systemSettings, 'openPage').mockRejectedValue(new Error('injected'));
+    await parent.pressControl('tab', 'Scan QR');
+
+    await parent.pressButtons('Open Settings');
+
+    expect(parent.screen.getByText('Settings didn’t open')).toBeOnTheScreen();
+  });
+
   test('names a code of another app, and still scans the code on the Baby Device', async () => {
     const baby = await openPairingSheet();
     const parent = await openAddCamera(testbed);

@@ -3,10 +3,10 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
-import { logRejection } from '../../../../core/runtime/logRejection';
 import { Button } from '../../../components/Button';
 import { MessageState } from '../../../components/MessageState';
 import { useAppServices } from '../../../contexts';
+import { useOpenSystemSettings } from '../../settings/useOpenSystemSettings';
 import { QrPairing } from './QrPairing';
 import type { PairingSuccess } from './usePairingRun';
 
@@ -20,6 +20,7 @@ export function QrTab({ onPaired, onUsePin }: QrTabProps): ReactElement {
   const { t } = useTranslation();
   const { permissions, platform } = useAppServices();
   const { statuses, pendingName } = useSnapshot(permissions.state);
+  const openSystemSettings = useOpenSystemSettings();
   const [hasCameraError, setHasCameraError] = useState(false);
 
   useEffect(() => {
@@ -29,10 +30,6 @@ export function QrTab({ onPaired, onUsePin }: QrTabProps): ReactElement {
   function handleCameraError(error: unknown): void {
     platform.logger.logError('startQrScanner', error);
     setHasCameraError(true);
-  }
-
-  function openSettings(): void {
-    logRejection(platform.logger, 'openAppSettings', platform.systemSettings.openPage('app'));
   }
 
   const pinButton = <Button label={t('cameras.qr.usePin')} variant="plain" onPress={onUsePin} />;
@@ -60,7 +57,7 @@ export function QrTab({ onPaired, onUsePin }: QrTabProps): ReactElement {
         title={t('cameras.qr.deniedTitle')}
         message={t('cameras.qr.deniedMessage')}
       >
-        <Button label={t('common.openSettings')} onPress={openSettings} />
+        <Button label={t('common.openSettings')} onPress={() => openSystemSettings('app')} />
         {pinButton}
       </MessageState>
     );
