@@ -60,3 +60,18 @@ test('connecting, refused and locked', async ({ addDevice }) => {
   await pressButtons(parent, 'Lock');
   await captureVariants(parent, 'grid-locked', 'Hold to unlock');
 });
+
+test('muted with sound alerts off', async ({ addDevice }) => {
+  const parent = await startDevice(addDevice, 'parent', 'Bedroom phone');
+  await addCamera(addDevice, parent, 'Nursery');
+  await addCamera(addDevice, parent, 'Playroom');
+  await parent.evaluate(() =>
+    window.device.parent.alertPreferences.updatePreferences({ areSoundAlertsEnabled: false }),
+  );
+  await openGrid(parent, 2);
+  await pressButtons(parent, 'Mute Nursery');
+  await selectOption(parent, '9 views');
+  await captureVariants(parent, 'grid-muted-alerts-off', 'Muted · alerts off');
+  await pressButtons(parent, 'Back');
+  await captureState(parent, 'camera-list-muted-alerts-off', 'Muted, alerts off: Nursery');
+});

@@ -1,4 +1,6 @@
-import { chooseRole, pressButtons } from '../../../test/e2e/support/uiActions';
+import { startDevice } from '../../../test/e2e/support/scenarios';
+import { chooseRole, openCamera, pressButtons } from '../../../test/e2e/support/uiActions';
+import { addCamera } from '../support/arrangements';
 import { captureState, captureVariants } from '../support/capture';
 import { acceptLoggedErrors, test } from '../support/fixtures';
 
@@ -61,4 +63,21 @@ test('storage errors', async ({ addDevice, consoleProblems }) => {
   await pressButtons(device, 'Erase and start over');
   await captureState(device, 'startup-erase', 'Erase this phone’s setup?');
   acceptLoggedErrors(consoleProblems, 'startServices');
+});
+
+test('render error', async ({ addDevice, consoleProblems }) => {
+  const parent = await startDevice(addDevice, 'parent', 'Bedroom phone');
+  await addCamera(addDevice, parent, 'Nursery');
+  await openCamera(parent, 'Nursery');
+  // The night clock calls this while it renders.
+  await parent.evaluate(() => {
+    window.device.platform.systemSettings.uses24HourClock = () => {
+      throw new Error('injected render error');
+    };
+  });
+  await pressButtons(parent, 'Night');
+  await captureState(parent, 'render-error', 'Monitoring is still on');
+  // Each automatic retry would log the error again.
+  await parent.close();
+  acceptLoggedErrors(consoleProblems, 'injected render error');
 });
