@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Availability } from '../../../../core/parent/discovery/getAvailability';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PresenceLine } from '../PresenceLine';
-import type { Availability } from './getAvailability';
 
 const REFRESH_INTERVAL_MS = 15_000;
 

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Snapshot } from 'valtio';
 import type { PairedCamera } from '../../../../core/models/records';
+import type { Availability } from '../../../../core/parent/discovery/getAvailability';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconBadge } from '../../../components/IconBadge';
@@ -21,7 +22,6 @@ import { spacing } from '../../../theme/metrics';
 import type { Tone } from '../../../theme/tones';
 import { useLayout } from '../../../theme/useLayout';
 import { AvailabilityLine } from './AvailabilityLine';
-import type { Availability } from './getAvailability';
 import { MonitoringPills } from './MonitoringPills';
 import { useAvailability } from './useAvailability';
 

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import type { PairedDevice } from '../../../../core/models/records';
+import { getAvailability, type Availability } from '../../../../core/parent/discovery/getAvailability';
 import type { Presence } from '../../../../core/parent/discovery/locateDevice';
 import { useAppServices, useParentServices } from '../../../contexts';
-import { useDerivedValue } from '../../../hooks/useDerivedValue';
-import { getAvailability, type Availability } from './getAvailability';
+import { useProxySelector } from '../../../hooks/useProxySelector';
 
 /** Returns undefined until the first probe after a pause in probing has ended, since earlier results are outdated. */
 function useCurrentPresence(deviceId: string, isOnWifi: boolean): Presence | undefined {
@@ -27,7 +27,7 @@ export function useAvailability({ id, remoteDeviceId }: PairedDevice): Availabil
   const hasSecret = !useSnapshot(cameras.state).idsWithoutSecret.includes(id);
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
   const presence = useCurrentPresence(remoteDeviceId, isOnWifi);
-  return useDerivedValue(monitoring.state, () => {
+  return useProxySelector(monitoring.state, () => {
     const status = monitoring.findMonitor(id)?.link.state.status;
     return getAvailability({ hasSecret, isOnWifi, status, presence });
   });

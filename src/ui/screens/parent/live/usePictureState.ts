@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { proxy } from 'valtio';
 import { useAppServices, useParentServices } from '../../../contexts';
-import { useDerivedValue } from '../../../hooks/useDerivedValue';
+import { useProxySelector } from '../../../hooks/useProxySelector';
 import { getPictureState, type PictureState } from './getPictureState';
 
 export function usePictureState(cameraId: string): PictureState {
@@ -11,7 +11,7 @@ export function usePictureState(cameraId: string): PictureState {
     () => proxy([liveView.state, monitoring.state, profile.state]),
     [liveView, monitoring, profile],
   );
-  return useDerivedValue(inputs, () =>
+  return useProxySelector(inputs, () =>
     getPictureState({
       monitor: monitoring.findMonitor(cameraId)?.state,
       isViewReported: liveView.state.isGridOpen || liveView.state.singleCameraId === cameraId,

@@ -1,5 +1,5 @@
-import type { Presence } from '../../../../core/parent/discovery/locateDevice';
-import type { CameraStatus } from '../../../../core/parent/monitor/cameraStatus';
+import type { CameraStatus } from '../monitor/cameraStatus';
+import type { Presence } from './locateDevice';
 
 export type Availability = 'online' | 'offline' | 'checking' | 'unknown' | 'needsUpdate' | 'needsPairing';
 
