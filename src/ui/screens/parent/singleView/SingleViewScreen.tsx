@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
 import type { ScreenProps } from '../../../navigation/Stack';
@@ -13,6 +13,9 @@ export function SingleViewScreen({ navigation, route }: ScreenProps<'SingleView'
   const { isNightMode } = useSnapshot(liveView.state);
   const { isLandscape } = useLayout();
   const cameraName = usePairedCamera(cameraId)?.name ?? '';
+  // React splits a deferred render into short slices, so the handshake can run between them.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return null;
   // Night mode covers this screen and renders the video and the meter itself.
   if (isNightMode) return null;
 
