@@ -3,6 +3,11 @@ import englishStrings from './src/i18n/system/en.json';
 
 const APPLICATION_ID = 'com.privatebabymonitor.app';
 const BACKGROUND_COLOR = '#0B0E17';
+export const SPLASH_SCREEN = {
+  image: './assets/icons/splash.png',
+  imageWidth: 192,
+  backgroundColor: BACKGROUND_COLOR,
+};
 const ACCENT_COLOR = '#F5BD6F';
 const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt', 'ja', 'zh-Hans'];
 
@@ -78,10 +83,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     // Android crops the splash image to a circle of 192 dp.
-    [
-      'expo-splash-screen',
-      { image: './assets/icons/splash.png', imageWidth: 192, backgroundColor: BACKGROUND_COLOR },
-    ],
+    ['expo-splash-screen', SPLASH_SCREEN],
     ['expo-status-bar', { style: 'light' }],
     './plugins/withAndroidResources.ts',
     './plugins/withForegroundService.ts',

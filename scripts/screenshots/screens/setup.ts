@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { SPLASH_SCREEN } from '../../../app.config';
 import { startDevice } from '../../../test/e2e/support/scenarios';
 import { chooseRole, openCamera, pressButtons } from '../../../test/e2e/support/uiActions';
 import { addCamera } from '../support/arrangements';
-import { captureState, captureVariants } from '../support/capture';
+import { captureState, captureVariants, saveScreenshot } from '../support/capture';
 import { acceptLoggedErrors, test } from '../support/fixtures';
 
 const UNASKED_PERMISSIONS = {
@@ -10,6 +12,15 @@ const UNASKED_PERMISSIONS = {
   localNetwork: 'undetermined',
   notifications: 'undetermined',
 } as const;
+
+// The system draws the splash screen, so this composes it from the same configuration.
+test('splash screen', async ({ page }) => {
+  const { image, imageWidth, backgroundColor } = SPLASH_SCREEN;
+  const imageUrl = `data:image/png;base64,${readFileSync(image, 'base64')}`;
+  const background = `${backgroundColor} url(${imageUrl}) center / ${imageWidth}px no-repeat fixed`;
+  await page.setContent(`<body style="background: ${background}"></body>`);
+  await saveScreenshot(page, 'startup-splash.png');
+});
 
 test('Role Choice', async ({ addDevice }) => {
   const device = await addDevice({ operatingSystem: 'ios', permissions: UNASKED_PERMISSIONS });

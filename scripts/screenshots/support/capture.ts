@@ -31,7 +31,7 @@ export async function captureVariants(
   await applyVariant(device, PHONE);
 }
 
-async function saveScreenshot(device: Page, relativePath: string): Promise<void> {
+export async function saveScreenshot(device: Page, relativePath: string): Promise<void> {
   await device.waitForTimeout(TRANSITION_DELAY_MS);
   await device.screenshot({ path: path.join(String(process.env.SCREENSHOT_DIRECTORY), relativePath) });
 }
