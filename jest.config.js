@@ -35,6 +35,8 @@ function createPhoneProject(platform, testMatch) {
 const ADAPTER_TESTS = ['<rootDir>/src/native/**/*.test.{ts,tsx}', '<rootDir>/index.test.tsx'];
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
