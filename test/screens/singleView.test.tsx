@@ -108,6 +108,17 @@ describe('Light', () => {
     expect(baby.platform.display.brightness).toBe(1);
   });
 
+  test('stops showing a level as pending when no confirmation arrives', async () => {
+    const { babyDevice, parent } = await openLiveView(testbed);
+    jest.spyOn(babyDevice.baby.screen, 'setNightLightLevel').mockImplementation();
+    await parent.pressButtons('Light');
+    await parent.pressControl('radio', 'Bright');
+
+    await advanceScreens(5_000);
+
+    expect(parent.screen.getByRole('radio', { name: 'Bright' })).not.toBeBusy();
+  });
+
   test('shows "Off" after the Baby Device turns the light off', async () => {
     const { baby, parent } = await selectBrightLight();
 

@@ -71,7 +71,7 @@ test('muted with sound alerts off', async ({ addDevice }) => {
   await openGrid(parent, 2);
   await pressButtons(parent, 'Mute Nursery');
   await selectOption(parent, '9 views');
-  await captureVariants(parent, 'grid-muted-alerts-off', 'Muted · alerts off');
+  await captureVariants(parent, 'grid-muted-alerts-off', 'Muted');
   await pressButtons(parent, 'Back');
   await captureState(parent, 'camera-list-muted-alerts-off', 'Muted, alerts off: Nursery');
 });

@@ -28,21 +28,20 @@ export function CameraListFooter({ hasCameras, hasMonitoringBar }: CameraListFoo
   }
 
   const isMonitoring = monitors.length > 0;
-  const monitorButton = (
-    <Button
-      label={t('cameras.list.monitor')}
-      icon={LayoutGrid}
-      disabled={!isOnWifi && !isMonitoring}
-      onPress={() => navigation.navigate('Grid')}
-    />
-  );
-  if (!hasMonitoringBar || !isMonitoring) return monitorButton;
+  const isBarVisible = hasMonitoringBar && isMonitoring;
   return (
-    <View style={isPhoneLandscape ? layoutStyles.row : styles.column}>
-      <View style={isPhoneLandscape && layoutStyles.fill}>
-        <MonitoringBar />
-      </View>
-      {monitorButton}
+    <View style={isBarVisible && isPhoneLandscape ? layoutStyles.row : styles.column}>
+      {isBarVisible && (
+        <View style={isPhoneLandscape && layoutStyles.fill}>
+          <MonitoringBar />
+        </View>
+      )}
+      <Button
+        label={t('cameras.list.monitor')}
+        icon={LayoutGrid}
+        disabled={!isOnWifi && !isMonitoring}
+        onPress={() => navigation.navigate('Grid')}
+      />
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function CameraTile(props: CameraTileProps): ReactElement {
         <View style={pictureStyles.pills}>
           <StatusPill {...pillProps} />
           <SoundPill {...pillProps} />
-          <MutedPill {...pillProps} />
+          <MutedPill {...pillProps} isAbbreviated={size === 'small'} />
         </View>
       }
       footer={<TileFooter {...props} cameraName={cameraName} hasMeter={isFocused} />}

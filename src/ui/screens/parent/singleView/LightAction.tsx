@@ -1,5 +1,5 @@
 import Lamp from 'lucide-react-native/icons/lamp';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NIGHT_LIGHT_LEVELS, type NightLightLevel } from '../../../../core/models/deviceStatus';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -7,6 +7,9 @@ import { Sheet } from '../../../components/Sheet';
 import { ViewAction, type CameraActionProps } from '../live/ViewAction';
 import { useMonitor } from '../useMonitor';
 import { useMonitorState } from '../useMonitorState';
+
+/** No confirmation arrives when another parent changes the light at the same time. */
+const CONFIRMATION_TIMEOUT_MS = 5_000;
 
 export function LightAction({ cameraId, variant }: CameraActionProps): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +20,12 @@ export function LightAction({ cameraId, variant }: CameraActionProps): ReactElem
   const isLive = link?.status === 'live';
   const level = link?.deviceStatus?.nightLightLevel ?? 0;
   if (pendingLevel !== null && (pendingLevel === level || !isLive)) setPendingLevel(null);
+
+  useEffect(() => {
+    if (pendingLevel === null) return;
+    const timeout = setTimeout(() => setPendingLevel(null), CONFIRMATION_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [pendingLevel]);
 
   function requestLevel(requestedLevel: NightLightLevel): void {
     setPendingLevel(requestedLevel);
