@@ -1,5 +1,13 @@
 const TEST_FILE = '\\.test\\.tsx?$';
-const PURE_LIBRARIES = ['valtio/(esm/)?vanilla', 'zod/', '@noble/', 'nanoevents/', 'uuid/', 'p-limit/', 'ipaddr\\.js/'];
+const PURE_LIBRARIES = [
+  'valtio/(esm/)?vanilla',
+  'zod/',
+  '@noble/',
+  'nanoevents/',
+  'uuid/',
+  'p-limit/',
+  'ipaddr\\.js/',
+];
 const RENDERING_LIBRARIES = [
   '(@types/)?react/',
   'react-native/',
