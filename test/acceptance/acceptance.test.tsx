@@ -5,9 +5,9 @@ import {
   CONNECTION_MS,
   getTile,
   openAddCamera,
-  openBabyHome,
   openBothApps,
   openLiveGrid,
+  openPairingSheet,
   openRefusedView,
   startWatching,
 } from '../support/screens/screenScenarios';
@@ -50,8 +50,7 @@ test('acceptance 3: entering the PIN lists the camera, and the count shows "1/16
 });
 
 test('acceptance 4: 5 wrong PINs invalidate the offer, and the Baby Device needs a new PIN', async () => {
-  const baby = await openBabyHome(testbed);
-  await baby.pressButtons('Pair');
+  const baby = await openPairingSheet(testbed);
   const parent = await openAddCamera(testbed);
   const pin = baby.readPin();
 
@@ -69,8 +68,7 @@ test('acceptance 4: 5 wrong PINs invalidate the offer, and the Baby Device needs
 });
 
 test('acceptance 5: scanning the QR code of an expired offer fails with "Code expired"', async () => {
-  const baby = await openBabyHome(testbed);
-  await baby.pressButtons('Pair');
+  const baby = await openPairingSheet(testbed);
   const qrCode = baby.readQrCode();
   await advanceScreens(5 * 60_000);
   const parent = await openAddCamera(testbed);

@@ -24,6 +24,12 @@ export async function openBabyHome(testbed: ScreenTestbed, options?: DeviceOptio
   return testbed.relaunchApp(await testbed.headless.startBaby(options));
 }
 
+export async function openPairingSheet(testbed: ScreenTestbed) {
+  const baby = await openBabyHome(testbed);
+  await baby.pressButtons('Pair');
+  return baby;
+}
+
 export async function openEmptyCameraList(testbed: ScreenTestbed, options?: DeviceOptions) {
   return testbed.relaunchApp(await testbed.headless.startParent(options));
 }

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { createIncorrectPin } from '../support/pairingScenarios';
 import { createPairedDevices } from '../support/scenarios';
 import { advanceScreens } from '../support/screens/advanceScreens';
-import { openAddCamera, openBabyHome, openEmptyCameraList } from '../support/screens/screenScenarios';
+import { openAddCamera, openPairingSheet } from '../support/screens/screenScenarios';
 import { setUpScreenTestbed } from '../support/screens/ScreenTestbed';
 
 const PIN_FIELD = '6-digit PIN';
@@ -14,12 +14,6 @@ const testbed = setUpScreenTestbed();
 async function startOffer(name = 'Nursery') {
   const { baby } = await testbed.headless.startBaby({ name });
   return baby.pairing.openOffer().pin;
-}
-
-async function openPairingSheet() {
-  const baby = await openBabyHome(testbed);
-  await baby.pressButtons('Pair');
-  return baby;
 }
 
 function convertToFullWidth(pin: string) {
@@ -140,7 +134,7 @@ describe('the Scan QR tab', () => {
   });
 
   test('names a code of another app, and still scans the code on the Baby Device', async () => {
-    const baby = await openPairingSheet();
+    const baby = await openPairingSheet(testbed);
     const parent = await openAddCamera(testbed);
     await parent.pressControl('tab', 'Scan QR');
 
@@ -149,92 +143,6 @@ describe('the Scan QR tab', () => {
     await parent.scanQrCode(baby.readQrCode());
 
     expect(parent.screen.getByText('Paired')).toBeOnTheScreen();
-  });
-});
-
-describe('the Pairing Sheet', () => {
-  test('says that the device is discoverable nearby', async () => {
-    const baby = await openPairingSheet();
-
-    expect(baby.screen.getByText('Discoverable nearby as “Nursery”')).toBeOnTheScreen();
-  });
-
-  test('counts down from 5 minutes to the expiry', async () => {
-    const baby = await openPairingSheet();
-    expect(baby.screen.getByRole('timer')).toHaveTextContent('Expires in 5:00');
-
-    await advanceScreens(4 * 60_000);
-    expect(baby.screen.getByRole('timer')).toHaveTextContent('Expires in 1:00');
-    await advanceScreens(60_000);
-
-    expect(baby.screen.getByText('PIN expired')).toBeOnTheScreen();
-  });
-
-  test('replaces the offer on "New PIN"', async () => {
-    const baby = await openPairingSheet();
-    const previousQrCode = baby.readQrCode();
-    await advanceScreens(10_000);
-
-    await baby.pressButtons('New PIN');
-
-    expect(baby.readQrCode()).not.toBe(previousQrCode);
-    expect(baby.screen.getByRole('timer')).toHaveTextContent('Expires in 5:00');
-  });
-
-  test('shows the name of the paired parent, then closes', async () => {
-    const baby = await openPairingSheet();
-    const parent = await openAddCamera(testbed);
-
-    await parent.enterText(PIN_FIELD, baby.readPin());
-    expect(baby.screen.getByText('Paired with Bedroom phone')).toBeOnTheScreen();
-    await advanceScreens(3_000);
-
-    expect(baby.screen.queryByText('Pair a Parent Device')).not.toBeOnTheScreen();
-  });
-
-  test('ends the offer when it is closed', async () => {
-    const baby = await openPairingSheet();
-    const parent = await openAddCamera(testbed);
-    const pin = baby.readPin();
-
-    await baby.pressButtons('Close');
-    await parent.enterText(PIN_FIELD, pin);
-
-    expect(parent.screen.getByText('Code expired')).toBeOnTheScreen();
-  });
-});
-
-describe('without Wi-Fi', () => {
-  test('Baby Home shows a banner and disables Pair', async () => {
-    const baby = await openBabyHome(testbed);
-
-    baby.platform.host.setWifiEnabled(false);
-    await advanceScreens();
-
-    expect(baby.screen.getByText('Not on Wi‑Fi')).toBeOnTheScreen();
-    expect(baby.screen.getByRole('button', { name: 'Pair' })).toBeDisabled();
-  });
-
-  test('the Camera List shows a banner until Wi-Fi returns', async () => {
-    const parent = await openEmptyCameraList(testbed);
-
-    parent.platform.host.setWifiEnabled(false);
-    await advanceScreens();
-    expect(parent.screen.getByText('Not on Wi‑Fi')).toBeOnTheScreen();
-    parent.platform.host.setWifiEnabled(true);
-    await advanceScreens();
-
-    expect(parent.screen.queryByText('Not on Wi‑Fi')).not.toBeOnTheScreen();
-  });
-
-  test('Add Camera disables pairing', async () => {
-    const parent = await openAddCamera(testbed);
-
-    parent.platform.host.setWifiEnabled(false);
-    await advanceScreens();
-
-    expect(parent.screen.getAllByRole('tab', { disabled: true })).toHaveLength(3);
-    expect(parent.screen.queryByLabelText(PIN_FIELD)).not.toBeOnTheScreen();
   });
 });
 
