@@ -88,6 +88,7 @@ const config: ExpoConfig = {
     './plugins/withAndroidResources.ts',
     './plugins/withForegroundService.ts',
     './plugins/withIosSounds.ts',
+    './plugins/withIosSourceMap.ts',
     './plugins/withOptionalHardware.ts',
     './plugins/withoutDeviceTransfer.ts',
     './plugins/withoutLibraryComponents.ts',

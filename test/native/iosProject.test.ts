@@ -98,6 +98,12 @@ test('Time Sensitive notifications are the only entitlement', () => {
   });
 });
 
+test('a release build writes a source map, as the bundle whose size is checked does', () => {
+  expect(readProjectFile('BabyMonitor.xcodeproj/project.pbxproj')).toContain(
+    'SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map";',
+  );
+});
+
 test('the app targets iPhone and iPad', () => {
   expect(readProjectFile('BabyMonitor.xcodeproj/project.pbxproj')).toContain(
     'TARGETED_DEVICE_FAMILY = "1,2"',

@@ -9,7 +9,7 @@ const TILE_FRAME_RATE = 15;
 // Some hardware encoders refuse smaller frames.
 const MIN_HEIGHT = 180;
 
-/** Returns the encoder limits for one viewer, who receives no more pixels than it displays. */
+/** Returns the encoder limits for one viewer: the capture, scaled down to that viewer's `maxHeight`. */
 export function getVideoEncoding({ maxHeight }: VideoSubscription, capture: CaptureConstraints): RtpEncoding {
   const scaleResolutionDownBy = Math.max(1, capture.height / Math.max(maxHeight ?? Infinity, MIN_HEIGHT));
   const maxFramerate =
