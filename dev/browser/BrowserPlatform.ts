@@ -27,7 +27,7 @@ export class BrowserPlatform extends FakeSystem implements Platform {
     this.localNetwork.prefixLength = 0;
     this.capture = new BrowserCapture(this, options);
     this.speaker = new Speaker(this);
-    this.webRtc = new BrowserWebRtc(this, this.speaker, options.networkName);
+    this.webRtc = new BrowserWebRtc(this, this.speaker, options);
 
     const storageKey = `device-${options.deviceNumber}`;
     restoreDevice(storageKey, this);

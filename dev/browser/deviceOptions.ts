@@ -23,6 +23,8 @@ const deviceOptionsSchema = z.object({
   hasSingleLens: z.boolean().default(false),
   /** Delivers upright frames, as a phone that stands on its short edge does. */
   isCameraPortrait: z.boolean().default(false),
+  /** The gate stops media while the fake link is down. It passes every frame through a worker. */
+  hasMediaGate: z.boolean().default(true),
   /** Adds noise to each frame, which makes bitrates realistic. */
   hasSensorNoise: z.boolean().default(false),
   /** Draws the capture time into each frame, for `getFrameAgeMs`. */

@@ -1,4 +1,5 @@
 import type { FakeSystem } from '../../fakes/FakeSystem';
+import type { DeviceOptions } from '../deviceOptions';
 import { createGateWorker, GatedPeerConnection } from './GatedPeerConnection';
 import type { Speaker } from './Speaker';
 
@@ -15,15 +16,16 @@ function getEndpointId(description: RTCSessionDescription | null): string | unde
 /** The real peer connections of one device. Their media stops while either device's fake link is down. */
 export class BrowserWebRtc {
   openConnections: GatedPeerConnection[] = [];
-  private readonly gateWorker = createGateWorker();
+  private readonly gateWorker: Worker | null;
   private readonly linkChannel: BroadcastChannel;
   private readonly unreachableEndpointIds = new Set<string | undefined>();
 
   constructor(
     private readonly system: FakeSystem,
     private readonly speaker: Speaker,
-    networkName: string,
+    { networkName, hasMediaGate }: DeviceOptions,
   ) {
+    this.gateWorker = hasMediaGate ? createGateWorker() : null;
     this.linkChannel = new BroadcastChannel(`${networkName}/links`);
     this.linkChannel.onmessage = ({ data }: MessageEvent<LinkReport>) => this.handleLinkReport(data);
     system.host.events.on('addressChange', () => this.reportLink());

@@ -16,7 +16,7 @@ export class GatedPeerConnection extends RTCPeerConnection {
 
   constructor(
     configuration: RTCConfiguration,
-    private readonly gateWorker: Worker,
+    private readonly gateWorker: Worker | null,
     private readonly onClosed: () => void,
   ) {
     super(configuration);
@@ -49,6 +49,7 @@ export class GatedPeerConnection extends RTCPeerConnection {
   }
 
   private attachGate(sender: RTCRtpSender): void {
+    if (!this.gateWorker) return;
     sender.transform = new RTCRtpScriptTransform(this.gateWorker, { isOpen: this.isGateOpen });
   }
 }
