@@ -22,7 +22,7 @@ export interface CameraConnectionDependencies extends CameraSessionDependencies 
 interface ConnectionHandlers {
   onOpen: () => void;
   onReport: (report: CameraReport) => void;
-  onTrack: () => void;
+  onMediaChange: () => void;
   onDisconnect: (reason: DisconnectReason) => void;
 }
 
@@ -129,8 +129,7 @@ export class CameraConnection {
   }
 
   private releaseMedia(media: CameraMedia): void {
-    const hasPlayed = Number.isFinite(media.poller.progress.audioPlayedAtMs);
-    if (!hasPlayed || !this.dependencies.platform.audioSession.requiresOpenStream) {
+    if (!media.poller.hasPlayedAudio || !this.dependencies.platform.audioSession.requiresOpenStream) {
       media.close();
       return;
     }

@@ -7,7 +7,8 @@ import { ProgressPoller } from './ProgressPoller';
 
 interface Dependencies extends PeerLinkDependencies<'offer'> {
   capture: MediaCapture;
-  onTrack: () => void;
+  /** Called when a track arrives, and when audio first plays. */
+  onMediaChange: () => void;
 }
 
 /** The Parent Device's peer connection to one camera. It sends its offer as soon as it is created. */
@@ -24,17 +25,19 @@ export class CameraMedia {
     this.link = new PeerLink(dependencies, (track) => {
       if (track.kind === 'audio') this.audioTrack = track;
       else this.videoTrack = track;
-      dependencies.onTrack();
+      dependencies.onMediaChange();
     });
     this.transceivers = {
       // A phone feeds its microphone to a negotiated audio sender that has no track, so audio starts receive-only.
       audio: this.link.connection.addTransceiver('audio', { direction: 'recvonly' }),
       video: this.link.connection.addTransceiver('video', { direction: 'recvonly' }),
     };
-    this.poller = new ProgressPoller((kind) =>
-      this.link.runOperation('readInboundCounters', () =>
-        readInboundCounters(this.transceivers[kind].receiver),
-      ),
+    this.poller = new ProgressPoller(
+      (kind) =>
+        this.link.runOperation('readInboundCounters', () =>
+          readInboundCounters(this.transceivers[kind].receiver),
+        ),
+      dependencies.onMediaChange,
     );
     void this.link.enqueueOperation('sendOffer', () => this.sendOffer());
   }

@@ -29,7 +29,7 @@ interface SessionTarget {
 interface SessionHandlers {
   onOpen: (address: SocketAddress) => void;
   onReport: (report: CameraReport) => void;
-  onTrack: () => void;
+  onMediaChange: () => void;
   onEnd: (reason: SessionEndReason) => void;
 }
 
@@ -54,7 +54,7 @@ export class CameraSession {
       network,
       capture: platform.capture,
       sendSignal: (signal) => this.send(signal),
-      onTrack: handlers.onTrack,
+      onMediaChange: handlers.onMediaChange,
     });
     void this.runSession(target).then((reason) => {
       if (!this.isClosed()) handlers.onEnd(reason);

@@ -42,7 +42,14 @@ export class ProgressPoller {
   private pollCount = 0;
   private isRunning = false;
 
-  constructor(private readonly readCounters: (kind: MediaKind) => Promise<InboundCounters | null>) {}
+  constructor(
+    private readonly readCounters: (kind: MediaKind) => Promise<InboundCounters | null>,
+    private readonly onPlaybackStart: () => void,
+  ) {}
+
+  get hasPlayedAudio(): boolean {
+    return Number.isFinite(this.progress.audioPlayedAtMs);
+  }
 
   start(): void {
     if (this.isRunning) return;
@@ -57,14 +64,14 @@ export class ProgressPoller {
   }
 
   private scheduleNextPoll(): void {
-    const isStarting =
-      this.previousAudio.jitterBufferEmittedCount === 0 && this.pollCount < MAX_STARTUP_POLL_COUNT;
+    const isStarting = !this.hasPlayedAudio && this.pollCount < MAX_STARTUP_POLL_COUNT;
     const nextPollAtMs = this.previousPollAtMs + (isStarting ? STARTUP_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
     this.timer.start(Math.max(0, nextPollAtMs - performance.now()), () => void this.pollCounters());
   }
 
   private async pollCounters(): Promise<void> {
     const pollAtMs = performance.now();
+    const hadPlayedAudio = this.hasPlayedAudio;
     const [audio, video] = await Promise.all([
       this.readCounters('audio'),
       this.isVideoPolled ? this.readCounters('video') : null,
@@ -75,7 +82,9 @@ export class ProgressPoller {
 
     this.previousPollAtMs = pollAtMs;
     this.pollCount += 1;
-    if (this.isRunning) this.scheduleNextPoll();
+    if (!this.isRunning) return;
+    this.scheduleNextPoll();
+    if (this.hasPlayedAudio && !hadPlayedAudio) this.onPlaybackStart();
   }
 
   private recordAudio(audio: InboundCounters, pollAtMs: number): void {

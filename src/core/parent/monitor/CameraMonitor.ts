@@ -61,7 +61,7 @@ export class CameraMonitor {
     this.connection = new CameraConnection(dependencies, camera, {
       onOpen: () => this.handleOpen(),
       onReport: (report) => this.handleReport(report),
-      onTrack: () => this.update(),
+      onMediaChange: () => this.update(),
       onDisconnect: (reason) => this.handleDisconnect(reason),
     });
     this.link = new LinkMonitor(dependencies, this.connection);

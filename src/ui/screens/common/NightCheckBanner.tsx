@@ -1,6 +1,6 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 import type { PairedDevice } from '../../../core/models/records';
@@ -14,7 +14,9 @@ interface NightCheckBannerProps {
 }
 
 /** After the first pairing, offers the night check until it is opened, and names the first item that fails. */
-export function NightCheckBanner({ hasAction = true }: NightCheckBannerProps): ReactElement | null {
+export const NightCheckBanner = memo(function NightCheckBanner({
+  hasAction = true,
+}: NightCheckBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const services = useRoleServices();
@@ -33,4 +35,4 @@ export function NightCheckBanner({ hasAction = true }: NightCheckBannerProps): R
   return hasBeenSeen || !hasAction ? null : (
     <Banner icon={MoonStar} title={t('settings.nightCheck.offer')} action={action} />
   );
-}
+});
