@@ -24,7 +24,7 @@ export class NetworkHost {
   private readonly blockedTraffic = new Set<Traffic>();
   private retransmissions: (() => void)[] = [];
 
-  /** `transmit` must pass each packet to `receive` of every host, asynchronously and in order. */
+  /** `transmit` must pass each packet to `receive` of every recipient, asynchronously and in order. */
   constructor(
     private assignedAddress: string,
     private readonly transmit: (packet: Packet) => void,
