@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useSnapshot } from 'valtio';
 import type { PairedDevice } from '../../../../core/models/records';
 import { getAvailability, type Availability } from '../../../../core/parent/discovery/getAvailability';
@@ -12,13 +12,15 @@ function useCurrentPresence(deviceId: string, isOnWifi: boolean): Presence | und
   const { presence } = useParentServices();
   const { presenceByDeviceId } = useSnapshot(presence.state);
   const { isForeground } = useSnapshot(useAppServices().lifecycle.state);
-  const isProbing = useIsFocused() && isForeground && isOnWifi;
+  const canProbe = isForeground && isOnWifi;
   const [isCurrent, setIsCurrent] = useState(false);
-  useEffect(() => {
-    if (!isProbing) return;
-    setIsCurrent(false);
-    void presence.probeDevices([deviceId]).then(() => setIsCurrent(true));
-  }, [presence, deviceId, isProbing]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!canProbe) return;
+      setIsCurrent(false);
+      void presence.probeDevices([deviceId]).then(() => setIsCurrent(true));
+    }, [presence, deviceId, canProbe]),
+  );
   return isCurrent ? presenceByDeviceId[deviceId] : undefined;
 }
 

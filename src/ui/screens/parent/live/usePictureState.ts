@@ -5,6 +5,11 @@ import { useProxySelector } from '../../../hooks/useProxySelector';
 import { getPictureState, type PictureState } from './getPictureState';
 
 export function usePictureState(cameraId: string): PictureState {
+  return usePictureSelector(cameraId, (state) => state);
+}
+
+/** Re-renders only when the result of `getValue` differs. */
+export function usePictureSelector<Value>(cameraId: string, getValue: (state: PictureState) => Value): Value {
   const { liveView, monitoring } = useParentServices();
   const { profile } = useAppServices();
   const inputs = useMemo(
@@ -12,10 +17,12 @@ export function usePictureState(cameraId: string): PictureState {
     [liveView, monitoring, profile],
   );
   return useProxySelector(inputs, () =>
-    getPictureState({
-      monitor: monitoring.findMonitor(cameraId)?.state,
-      isViewReported: liveView.state.isGridOpen || liveView.state.singleCameraId === cameraId,
-      isAtLimit: monitoring.isAtLimit,
-    }),
+    getValue(
+      getPictureState({
+        monitor: monitoring.findMonitor(cameraId)?.state,
+        isViewReported: liveView.state.isGridOpen || liveView.state.singleCameraId === cameraId,
+        isAtLimit: monitoring.isAtLimit,
+      }),
+    ),
   );
 }

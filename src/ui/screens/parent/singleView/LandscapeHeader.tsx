@@ -14,7 +14,7 @@ import { isPictureCovered } from '../live/getPictureState';
 import { pictureStyles } from '../live/pictureStyles';
 import { StatusPill } from '../live/StatusPill';
 import { useHasControls } from '../live/useHasControls';
-import { usePictureState } from '../live/usePictureState';
+import { usePictureSelector } from '../live/usePictureState';
 import { MutedPill } from '../sound/MutedPill';
 import { SoundMeter } from '../sound/SoundMeter';
 import { SoundPill } from '../sound/SoundPill';
@@ -33,7 +33,7 @@ export function LandscapeHeader({
   const navigation = useStackNavigation();
   const { isLargeText } = useLayout();
   const hasControls = useHasControls();
-  const isCovered = isPictureCovered(usePictureState(cameraId));
+  const isCovered = usePictureSelector(cameraId, isPictureCovered);
   const isLive = useMonitorState(cameraId)?.link.status === 'live';
   return (
     <View style={styles.header}>

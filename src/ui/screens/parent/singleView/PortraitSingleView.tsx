@@ -13,7 +13,7 @@ import { LiveHeader } from '../live/LiveHeader';
 import { pictureStyles } from '../live/pictureStyles';
 import { StatusPill } from '../live/StatusPill';
 import { useHasControls } from '../live/useHasControls';
-import { usePictureState } from '../live/usePictureState';
+import { usePictureSelector } from '../live/usePictureState';
 import { MutedPill } from '../sound/MutedPill';
 import { SoundCard } from '../sound/SoundCard';
 import { CameraActions } from './CameraActions';
@@ -24,8 +24,8 @@ import { ViewControls } from './ViewControls';
 export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewProps): ReactElement {
   const { isLargeText } = useLayout();
   const hasControls = useHasControls();
-  const pictureState = usePictureState(cameraId);
-  const isCovered = isPictureCovered(pictureState);
+  const isCovered = usePictureSelector(cameraId, isPictureCovered);
+  const hasFault = usePictureSelector(cameraId, (state) => state === 'fault');
   // With large text these would hide the picture, so they scroll beneath it.
   const pictureControls = hasControls && !isCovered && <PictureControls cameraId={cameraId} />;
   const coverActions = hasControls && isCovered && <CoverActions cameraId={cameraId} />;
@@ -48,7 +48,7 @@ export function PortraitSingleView({ cameraId, cameraName, onStop }: SingleViewP
       >
         {isLargeText && coverActions}
         <LiveBanners />
-        {(hasControls || pictureState !== 'fault') && <SoundCard cameraId={cameraId} />}
+        {(hasControls || !hasFault) && <SoundCard cameraId={cameraId} />}
         {isLargeText && pictureControls}
         {hasControls && <RemoteZoomQualityCard cameraId={cameraId} />}
       </ScrollView>
