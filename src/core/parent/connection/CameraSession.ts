@@ -98,8 +98,8 @@ export class CameraSession {
     const { deviceId, name, premium } = this.dependencies.profile.state;
     this.channel = channel;
     channel.send({ type: 'hello', deviceId, name, premium });
-    this.handlers.onOpen(address);
     for (const message of this.queuedMessages.splice(0)) channel.send(message);
+    this.handlers.onOpen(address);
     this.disposables.addInterval(() => channel.send({ type: 'heartbeat' }), HEARTBEAT_INTERVAL_MS);
   }
 

@@ -64,6 +64,25 @@ describe('opening a camera', () => {
     expect(renderedElements.some(({ parent }) => parent === row)).toBe(false);
   });
 
+  test('defers Single View while the camera has not answered', async () => {
+    const parentDevice = await openCameraList();
+    parentDevice.platform.host.setBlocked('tcp', true);
+
+    await pressButton(/^Nursery/);
+
+    expect(screen.queryByTestId('camera-picture')).not.toBeOnTheScreen();
+  });
+
+  test('renders Single View after 100 ms without an answer', async () => {
+    const parentDevice = await openCameraList();
+    parentDevice.platform.host.setBlocked('tcp', true);
+    await pressButton(/^Nursery/);
+
+    await act(() => advanceTime(100));
+
+    expect(screen.getByTestId('camera-picture')).toBeOnTheScreen();
+  });
+
   test('does not render Single View again when the picture starts', async () => {
     await openCameraList();
     await pressButton(/^Nursery/);

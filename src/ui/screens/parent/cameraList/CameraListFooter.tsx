@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { Button } from '../../../components/Button';
-import { useAppServices, useParentServices } from '../../../contexts';
+import { useAppServices } from '../../../contexts';
 import { useStackNavigation } from '../../../navigation/Stack';
 import { layoutStyles } from '../../../theme/layoutStyles';
 import { spacing } from '../../../theme/metrics';
 import { useLayout } from '../../../theme/useLayout';
 import { MonitoringBar } from '../monitoringBar/MonitoringBar';
+import { useIsMonitoring } from '../useIsMonitoring';
 
 interface CameraListFooterProps {
   hasCameras: boolean;
@@ -20,14 +21,13 @@ interface CameraListFooterProps {
 export function CameraListFooter({ hasCameras, hasMonitoringBar }: CameraListFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const isMonitoring = useIsMonitoring();
   const { isOnWifi } = useSnapshot(useAppServices().network.state);
   const { isPhoneLandscape } = useLayout();
   if (!hasCameras) {
     return <Button label={t('cameras.add')} icon={Plus} onPress={() => navigation.navigate('AddCamera')} />;
   }
 
-  const isMonitoring = monitors.length > 0;
   const isBarVisible = hasMonitoringBar && isMonitoring;
   return (
     <View style={isBarVisible && isPhoneLandscape ? layoutStyles.row : styles.column}>

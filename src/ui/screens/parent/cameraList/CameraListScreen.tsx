@@ -11,6 +11,7 @@ import { NoWifiBanner } from '../../common/NoWifiBanner';
 import { LiveBanners } from '../live/LiveBanners';
 import { useDeviceWarnings } from '../live/useDeviceWarnings';
 import { MonitoringBar } from '../monitoringBar/MonitoringBar';
+import { useIsMonitoring } from '../useIsMonitoring';
 import { useProbing } from '../useProbing';
 import { CameraListFooter } from './CameraListFooter';
 import { CameraListHeader } from './CameraListHeader';
@@ -48,16 +49,16 @@ export function CameraListScreen(): ReactElement {
 
 /** Warnings matter as much while listening as while watching. A live view on top shows them itself. */
 function WarningBanners(): ReactElement {
-  const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const isMonitoring = useIsMonitoring();
   const isFocused = useIsFocused();
-  return isFocused && monitors.length > 0 ? <LiveBanners hasNightCheck={false} /> : <NoWifiBanner />;
+  return isFocused && isMonitoring ? <LiveBanners hasNightCheck={false} /> : <NoWifiBanner />;
 }
 
 /** As in a live view, a warning replaces this banner, which could name the same problem again. */
 function NightCheckReminder(): ReactElement | null {
-  const { monitors } = useSnapshot(useParentServices().monitoring.state);
+  const isMonitoring = useIsMonitoring();
   const warnings = useDeviceWarnings();
-  return monitors.length > 0 && warnings.length > 0 ? null : <NightCheckBanner />;
+  return isMonitoring && warnings.length > 0 ? null : <NightCheckBanner />;
 }
 
 const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -2,16 +2,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
 import { useLockView } from '../lock/useLockView';
+import { useIsMonitoring } from '../useIsMonitoring';
 import { ViewAction, type ViewActionVariant } from './ViewAction';
 
 /** Both are disabled while nothing is monitored, because either screen would suggest a running monitor. */
 export function NightAndLockActions({ variant }: { variant: ViewActionVariant }): ReactElement {
   const { t } = useTranslation();
-  const { liveView, monitoring } = useParentServices();
-  const isIdle = useSnapshot(monitoring.state).monitors.length === 0;
+  const { liveView } = useParentServices();
+  const isIdle = !useIsMonitoring();
   const lockView = useLockView();
   return (
     <>

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 import { useParentServices } from '../../../contexts';
 import type { ScreenProps } from '../../../navigation/Stack';
@@ -6,6 +6,7 @@ import { useLayout } from '../../../theme/useLayout';
 import { usePairedCamera } from '../usePairedCamera';
 import { LandscapeSingleView } from './LandscapeSingleView';
 import { PortraitSingleView } from './PortraitSingleView';
+import { useIsRenderDeferred } from './useIsRenderDeferred';
 
 export function SingleViewScreen({ navigation, route }: ScreenProps<'SingleView'>): ReactElement | null {
   const { cameraId } = route.params;
@@ -13,9 +14,8 @@ export function SingleViewScreen({ navigation, route }: ScreenProps<'SingleView'
   const { isNightMode } = useSnapshot(liveView.state);
   const { isLandscape } = useLayout();
   const cameraName = usePairedCamera(cameraId)?.name ?? '';
-  // React splits a deferred render into short slices, so the handshake can run between them.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return null;
+  const isRenderDeferred = useIsRenderDeferred(cameraId);
+  if (isRenderDeferred) return null;
   // Night mode covers this screen and renders the video and the meter itself.
   if (isNightMode) return null;
 
