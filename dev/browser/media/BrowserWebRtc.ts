@@ -51,6 +51,7 @@ export class BrowserWebRtc {
   }
 
   private reportLink(connections = this.openConnections): void {
+    if (!this.gateWorker) return;
     for (const { localDescription } of connections) {
       const endpointId = getEndpointId(localDescription);
       if (endpointId) this.linkChannel.postMessage({ endpointId, isUp: this.isLinkUp } satisfies LinkReport);

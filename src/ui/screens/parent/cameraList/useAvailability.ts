@@ -10,7 +10,7 @@ import { useProxySelector } from '../../../hooks/useProxySelector';
 /** Returns undefined until the first probe after a pause in probing has ended, since earlier results are outdated. */
 function useCurrentPresence(deviceId: string, isOnWifi: boolean): Presence | undefined {
   const { presence } = useParentServices();
-  const { presenceByDeviceId } = useSnapshot(presence.state);
+  const latestPresence = useSnapshot(presence.state).presenceByDeviceId[deviceId];
   const { isForeground } = useSnapshot(useAppServices().lifecycle.state);
   const canProbe = isForeground && isOnWifi;
   const [isCurrent, setIsCurrent] = useState(false);
@@ -21,7 +21,7 @@ function useCurrentPresence(deviceId: string, isOnWifi: boolean): Presence | und
       void presence.probeDevices([deviceId]).then(() => setIsCurrent(true));
     }, [presence, deviceId, canProbe]),
   );
-  return isCurrent ? presenceByDeviceId[deviceId] : undefined;
+  return isCurrent ? latestPresence : undefined;
 }
 
 export function useAvailability({ id, remoteDeviceId }: PairedDevice): Availability {
